@@ -1,0 +1,3 @@
+export function fetchAccount(api) {
+  return api.get('/me');
+}

@@ -1,0 +1,105 @@
+import { serializeApiError } from '../../api/ApiError';
+import { fetchAccount } from '../../services/accountService';
+import { hasInstallMarker, writeInstallMarker } from '../../services/installMarkerService';
+import {
+  DEFAULT_LOCK_SETTINGS,
+  readLockSettings,
+  writeLockSettings,
+} from '../../services/lockSettingsService';
+import { requestTokens, revokeRefreshToken } from '../../services/signInService';
+import { lockRequested, lockSettingsChanged } from '../slices/lockSlice';
+import { signedIn, signedOut } from '../slices/sessionSlice';
+
+/** Revokes ended sessions on the server. A token stays stored until its request succeeds. */
+export function sendPendingRevocations() {
+  return async (_dispatch, _getState, { api, tokenStore }) => {
+    const refreshTokens = await tokenStore.listPendingRevocations().catch(() => []);
+    await Promise.allSettled(
+      refreshTokens.map(async refreshToken => {
+        await revokeRefreshToken(api, refreshToken);
+        await tokenStore.removePendingRevocation(refreshToken);
+      }),
+    );
+  };
+}
+
+/** `reason` is 'sessionExpired', 'tooManyFailures' or 'biometricsChanged'; omit it for a tap. */
+export function signOut({ reason } = {}) {
+  return async (dispatch, _getState, { crashReporter, tokenStore }) => {
+    const tokenRemoval = tokenStore.endSession().catch(crashReporter.captureError);
+    dispatch(signedOut({ reason }));
+    await tokenRemoval;
+    await dispatch(sendPendingRevocations());
+  };
+}
+
+/** Resolves to null on success, otherwise to the serialised error. */
+export function signIn({ login, password }) {
+  return async (dispatch, _getState, { api, config, secureStorage, tokenStore }) => {
+    try {
+      const { deviceName } = config;
+      tokenStore.beginSession(await requestTokens(api, { login, password, deviceName }));
+      const { id: userId } = await fetchAccount(api);
+      const storedSettings = await readLockSettings(secureStorage).catch(() => null);
+      const lockSettings = { ...DEFAULT_LOCK_SETTINGS, ...storedSettings, failureCount: 0 };
+      await writeLockSettings(secureStorage, lockSettings);
+      await tokenStore.updateSession({ userId });
+      dispatch(lockSettingsChanged(lockSettings));
+      dispatch(signedIn({ userId }));
+      return null;
+    } catch (error) {
+      if (tokenStore.getSession()) {
+        dispatch(signOut());
+      }
+      return serializeApiError(error);
+    }
+  };
+}
+
+/** Resolves to `{ userId, lockSettings }`, or to null when the user has to sign in. */
+async function readStoredSession({ cacheStorage, secureStorage, tokenStore }) {
+  const session = await tokenStore.loadSession();
+  if (!(await hasInstallMarker(cacheStorage))) {
+    await tokenStore.endSession();
+    await writeLockSettings(secureStorage, DEFAULT_LOCK_SETTINGS);
+    await writeInstallMarker(cacheStorage);
+    return null;
+  }
+  // A session without lock settings is refused: losing that item must not remove the lock.
+  const lockSettings = await readLockSettings(secureStorage);
+  return session && lockSettings ? { userId: session.userId, lockSettings } : null;
+}
+
+function runOnceWhenActive(appState, callback) {
+  const unsubscribe = appState.subscribe(state => {
+    if (state === 'active') {
+      unsubscribe();
+      callback();
+    }
+  });
+}
+
+/** Needs no network. The status stays 'restoring' when storage fails in the background. */
+export function restoreSession() {
+  return async (dispatch, _getState, extra) => {
+    let storedSession = null;
+    try {
+      storedSession = await readStoredSession(extra);
+    } catch (error) {
+      // iOS can launch the app in the background before the first unlock opens the keychain.
+      if (extra.appState.getState() !== 'active') {
+        runOnceWhenActive(extra.appState, () => dispatch(restoreSession()));
+        return;
+      }
+      extra.crashReporter.captureError(error);
+    }
+
+    if (!storedSession) {
+      dispatch(signOut());
+      return;
+    }
+    dispatch(lockSettingsChanged(storedSession.lockSettings));
+    dispatch(lockRequested());
+    dispatch(signedIn({ userId: storedSession.userId }));
+  };
+}
