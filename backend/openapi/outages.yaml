@@ -1,0 +1,6 @@
+paths:
+  /regions: {}
+  /outages: {}
+  /sites/{siteId}/outages: {}
+  /sites/{siteId}/outage-settings: {}
+  /sites/{siteId}/outage-windows: {}

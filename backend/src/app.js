@@ -1,0 +1,32 @@
+import express from 'express';
+import { middleware as validateAgainstOpenApi } from 'express-openapi-validator';
+import helmet from 'helmet';
+import { OPENAPI_VALIDATOR_OPTIONS } from './config/openApi.js';
+import { authenticateRequest } from './middlewares/authenticateRequest.js';
+import { authorizeRequest } from './middlewares/authorizeRequest.js';
+import { disableCaching } from './middlewares/disableCaching.js';
+import { limitRequestRate } from './middlewares/limitRequestRate.js';
+import { observeRequest } from './middlewares/observeRequest.js';
+import { parseJsonBody } from './middlewares/parseJsonBody.js';
+import { sendError } from './middlewares/sendError.js';
+import { routers } from './routes/routers.js';
+
+export function createApp(context, { validateResponses = false } = {}) {
+  const app = express();
+  app.request.context = context;
+  app.set('trust proxy', context.config.trustedProxyCount);
+  app.disable('etag');
+  app.disable('x-powered-by');
+
+  app.use(observeRequest);
+  app.use(helmet());
+  app.use(disableCaching);
+  app.use(authenticateRequest);
+  app.use(limitRequestRate(context.config.requestsPerMinute));
+  app.use(parseJsonBody);
+  app.use(validateAgainstOpenApi({ ...OPENAPI_VALIDATOR_OPTIONS, validateResponses }));
+  app.use(authorizeRequest);
+  app.use(routers);
+  app.use(sendError);
+  return app;
+}

@@ -1,0 +1,3 @@
+export function readAlertSettings(_env) {
+  return {};
+}

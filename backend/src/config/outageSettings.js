@@ -1,0 +1,3 @@
+export function readOutageSettings(_env) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function readScheduleSettings(_env) {
+  return {};
+}

@@ -1,0 +1,21 @@
+import { createNotifier } from './db/notifier.js';
+import { createPool } from './db/pool.js';
+import { createLogger } from './logger.js';
+import { createMetrics } from './metrics.js';
+
+const systemClock = { now: () => Date.now() };
+
+/** Builds the dependencies that every service receives as its first argument. */
+export function createContext({
+  config,
+  clock = systemClock,
+  logger = createLogger(config.logLevel),
+}) {
+  const pool = createPool(config, logger);
+  const notifier = createNotifier(config, logger);
+  return { config, clock, logger, pool, notifier, metrics: createMetrics(pool) };
+}
+
+export async function closeContext({ pool }) {
+  await pool.end();
+}

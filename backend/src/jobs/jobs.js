@@ -1,0 +1,7 @@
+import { alertJobs } from './alertJobs.js';
+import { historyJobs } from './historyJobs.js';
+import { outageJobs } from './outageJobs.js';
+import { scheduleJobs } from './scheduleJobs.js';
+
+/** Each job is `{name, run(context, payload), cron?}`; `cron` is a crontab pattern in UTC. */
+export const jobs = [...historyJobs, ...alertJobs, ...outageJobs, ...scheduleJobs];
