@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { ALARM_CODES } from '@komora/domain/alarmCodes';
+import { DAY_MS, toIsoString } from '@komora/domain/time';
+import { withTransaction } from '../db/transaction.js';
+import * as alarmRepository from '../repositories/alarmRepository.js';
+import { deletePendingNotificationsBefore } from '../repositories/installationRepository.js';
+import { queueNotifications } from './pushService.js';
+
+const ALARM_RETENTION_MS = 400 * DAY_MS;
+const NOTIFICATION_RETENTION_MS = 7 * DAY_MS;
+const BACKEND_EPISODE_CODES = ['LOW_SOC', 'SYSTEM_OFFLINE'];
+
+async function storeAlarm(db, alarm) {
+  const isNew = await alarmRepository.insertAlarm(db, alarm);
+  if (isNew) {
+    await queueNotifications(db, alarm);
+  }
+  return isNew;
+}
+
+/**
+ * Stores an alarm with a code of the domain's catalogue and queues its notifications. `db` must be
+ * a transaction's client, so that both commit together. `userId` makes the alarm private.
+ */
+export async function raiseAlarm(db, { siteId, userId, code, severity, params = {}, nowMs }) {
+  const { source, isEvent } = ALARM_CODES[code];
+  const ts = toIsoString(nowMs);
+  const episode = { id: randomUUID(), source, code, severity, params, ts };
+  await storeAlarm(db, { ...episode, siteId, userId, clearedAt: isEvent ? ts : null });
+}
+
+/** A gateway without a real-time clock can be years off, which would misplace its alarm. */
+function clampInstant(instant, nowMs) {
+  const instantMs = Date.parse(instant);
+  const isPlausible = instantMs > nowMs - ALARM_RETENTION_MS && instantMs <= nowMs;
+  return toIsoString(isPlausible ? instantMs : nowMs);
+}
+
+async function storeGatewayEpisode(db, { siteId, episode, nowMs }) {
+  const ts = clampInstant(episode.ts, nowMs);
+  const clearedAt = episode.clearedAt && clampInstant(episode.clearedAt, nowMs);
+  const isNew = await storeAlarm(db, { ...episode, siteId, userId: null, ts, clearedAt });
+  if (!isNew && clearedAt) {
+    await alarmRepository.clearAlarmById(db, { id: episode.id, siteId, clearedAt });
+  }
+  if (isNew && episode.code === 'GATEWAY_STATE_RESET') {
+    // The gateway has lost the ids of its earlier episodes and will never report their end.
+    await alarmRepository.clearAlarmsBefore(db, { siteId, ts, keptCodes: BACKEND_EPISODE_CODES });
+  }
+}
+
+export function storeGatewayAlarms({ pool, clock }, { siteId, alarms }) {
+  return withTransaction(pool, async db => {
+    for (const episode of alarms) {
+      await storeGatewayEpisode(db, { siteId, episode, nowMs: clock.now() });
+    }
+  });
+}
+
+export async function pruneAlarms({ pool, clock }) {
+  const nowMs = clock.now();
+  await deletePendingNotificationsBefore(pool, { beforeMs: nowMs - NOTIFICATION_RETENTION_MS });
+  await alarmRepository.deleteAlarmsClearedBefore(pool, { beforeMs: nowMs - ALARM_RETENTION_MS });
+}
