@@ -1,0 +1,51 @@
+import { planDeyeSettings } from './deyeSettings.js';
+import { selectActionWindow } from './timeOfUseTable.js';
+
+// Sixteen full LFP cells. Assuming this voltage never gives more than the requested power.
+const MAX_BATTERY_VOLTAGE_V = 58.4;
+
+/**
+ * Returns `planTarget`. It remembers the values that it derives from the clock and the voltage, so
+ * that an unchanged target gives unchanged settings.
+ */
+export function createDeyePlanner({ map, readDeviceTimeMs, getRatedPowerKW }) {
+  let window = null;
+  let charge = null;
+
+  async function updateWindow({ action, endsAtMs }, nowMs) {
+    const hasEnd = action !== 'selfConsumption' && endsAtMs != null;
+    window = hasEnd
+      ? selectActionWindow({
+          deviceNowMs: await readDeviceTimeMs(),
+          remainingMs: endsAtMs - nowMs,
+          previousWindow: window,
+        })
+      : null;
+  }
+
+  function updateCharge(action, powerKW, voltageV) {
+    if (action !== 'charge') {
+      charge = null;
+    } else if (charge?.powerKW !== powerKW) {
+      charge = { powerKW, currentA: Math.max(1, Math.floor((powerKW * 1000) / voltageV)) };
+    }
+  }
+
+  return async function planTarget(target, context) {
+    const { reading, site, savedSettings, currentSettings, nowMs } = context;
+    const maxPowerKW = Math.min(site.maxPowerKW, (await getRatedPowerKW()) ?? Infinity);
+    const voltageV = reading?.voltageV ?? MAX_BATTERY_VOLTAGE_V;
+    await updateWindow(target, nowMs);
+    updateCharge(target.action, Math.min(target.powerKW, maxPowerKW), voltageV);
+    const settings = planDeyeSettings(target, {
+      map,
+      window,
+      maxPowerKW,
+      currentSettings,
+      savedRegisters: savedSettings.registers,
+      chargeCurrentA: charge?.currentA,
+      isExporting: target.action === 'discharge' && site.exportAllowed,
+    });
+    return { settings };
+  };
+}

@@ -1,0 +1,85 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import ModbusClient from 'modbus-serial';
+import { DeviceError } from '../DeviceError.js';
+import { TRANSPORTS } from './transports.js';
+
+/** Returns a connection that opens on demand, reopens after a failure and queues its requests. */
+export function createModbusConnection(options) {
+  const { transport, host, port, serialPath, timeoutMs } = options;
+  const { hasTransactionIds, openClient, closeClient } = TRANSPORTS[transport];
+  const endpoint = transport === 'serial' ? serialPath : `${host}:${port}`;
+  let client = null;
+  let reopenAtMs = 0;
+  let queue = Promise.resolve();
+
+  function enqueueTask(task) {
+    const result = queue.then(task);
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  async function discardClient() {
+    if (client) {
+      await closeClient(client);
+      client = null;
+    }
+  }
+
+  async function ensureOpenClient() {
+    if (client?.isOpen) {
+      return;
+    }
+    await discardClient();
+    await delay(Math.max(0, reopenAtMs - performance.now()));
+    client = new ModbusClient();
+    // A port error also fails the current or next request, which reports it.
+    client.on('error', () => {});
+    client.setTimeout(timeoutMs);
+    await openClient(client, options);
+  }
+
+  async function sendRequest({ description, exceptionCode, unitId, send }) {
+    try {
+      await ensureOpenClient();
+      client.setID(unitId);
+      return await send();
+    } catch (cause) {
+      const message = `${description} on unit ${unitId} at ${endpoint} failed: ${cause.message}`;
+      if (cause.modbusCode !== undefined) {
+        throw new DeviceError(exceptionCode, message, { cause });
+      }
+      // An RTU reply does not identify its request, so a late one must find the port closed.
+      if (cause.errno === 'ETIMEDOUT' && !hasTransactionIds) {
+        reopenAtMs = performance.now() + timeoutMs;
+      }
+      await discardClient();
+      throw new DeviceError('DEVICE_UNREACHABLE', message, { cause });
+    }
+  }
+
+  /** Resolves to the values of `count` holding registers from `address` (function 3). */
+  function readRegisters({ unitId, address, count }) {
+    return enqueueTask(() =>
+      sendRequest({
+        description: `Reading ${count} registers from ${address}`,
+        exceptionCode: 'DEVICE_UNREACHABLE',
+        unitId,
+        send: async () => (await client.readHoldingRegisters(address, count)).data,
+      }),
+    );
+  }
+
+  /** Writes `values` from `address` with function 16, the only write function that Deye accepts. */
+  function writeRegisters({ unitId, address, values }) {
+    return enqueueTask(() =>
+      sendRequest({
+        description: `Writing [${values}] to register ${address}`,
+        exceptionCode: 'DEVICE_WRITE_FAILED',
+        unitId,
+        send: () => client.writeRegisters(address, values),
+      }),
+    );
+  }
+
+  return { readRegisters, writeRegisters, close: () => enqueueTask(discardClient) };
+}

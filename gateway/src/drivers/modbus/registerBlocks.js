@@ -1,0 +1,46 @@
+import { isModbusException } from '../DeviceError.js';
+
+// One unanswered block may be that block's problem; two in a row mean that the link is down.
+const MAX_CONSECUTIVE_LINK_FAILURES = 2;
+
+export function listAddresses(firstAddress, count) {
+  return Array.from({ length: count }, (_, index) => firstAddress + index);
+}
+
+/** Returns the smallest block that contains all of `addresses`. */
+export function getEnclosingBlock(addresses) {
+  const address = Math.min(...addresses);
+  return { address, count: Math.max(...addresses) - address + 1 };
+}
+
+/** Reads the block `{unitId, address, count}` into an object keyed by address. */
+export async function readBlock(connection, block) {
+  const values = await connection.readRegisters(block);
+  return Object.fromEntries(values.map((value, index) => [block.address + index, value]));
+}
+
+/**
+ * Reads `blocks` into an object keyed by address, without the addresses of blocks that failed.
+ * Rejects with the first error if no block could be read.
+ */
+export async function readAvailableBlocks(connection, blocks) {
+  const registers = {};
+  let firstError;
+  let linkFailureCount = 0;
+  for (const block of blocks) {
+    try {
+      Object.assign(registers, await readBlock(connection, block));
+      linkFailureCount = 0;
+    } catch (error) {
+      firstError ??= error;
+      linkFailureCount = isModbusException(error) ? 0 : linkFailureCount + 1;
+    }
+    if (linkFailureCount === MAX_CONSECUTIVE_LINK_FAILURES) {
+      break;
+    }
+  }
+  if (Object.keys(registers).length === 0) {
+    throw firstError;
+  }
+  return registers;
+}
