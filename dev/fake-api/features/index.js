@@ -3,6 +3,7 @@ import { alertFeature } from './alertFeature.js';
 import { commandFeature } from './commandFeature.js';
 import { historyFeature } from './historyFeature.js';
 import { outageFeature } from './outageFeature.js';
+import { pushFeature } from './pushFeature.js';
 import { scheduleFeature } from './scheduleFeature.js';
 import { sessionFeature } from './sessionFeature.js';
 import { siteFeature } from './siteFeature.js';
@@ -22,5 +23,6 @@ export const FEATURES = [
   historyFeature,
   outageFeature,
   scheduleFeature,
+  pushFeature,
   alertFeature,
 ];
