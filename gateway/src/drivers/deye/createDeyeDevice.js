@@ -1,4 +1,4 @@
-import { decodeText, formatHex, toBytes } from '../modbus/decoding.js';
+import { decodeSigned, decodeText, formatHex, toBytes } from '../modbus/decoding.js';
 import { readAvailableBlocks } from '../modbus/registerBlocks.js';
 import { createRegisterWriter } from '../registerWriter.js';
 import { createDeyePlanner } from './deyePlanner.js';
@@ -76,9 +76,10 @@ export function createDeyeDevice(map, options) {
 
   async function readDiagnostics() {
     const registers = await readUnitBlocks(map.telemetryBlocks);
-    const { batteryTemp, bmsTemp } = map.telemetry;
+    const { batteryTemp, bmsTemp, bmsCurrent } = map.telemetry;
     return {
       wallClockMs: await readDeviceTimeMs(),
+      bmsCurrentA: decodeSigned(registers[bmsCurrent]),
       controlObstacles: await listControlObstacles(),
       temperatureSensor: {
         configuredOffset: temperatureOffset,

@@ -36,6 +36,8 @@ export const THREE_PHASE_MAP = {
     bmsChargeLimit: 212,
     bmsDischargeLimit: 213,
     bmsVoltage: 215,
+    // Positive while charging. The sign of the single-phase equivalent is not documented.
+    bmsCurrent: 216,
     bmsTemp: 217,
     bmsAlarm: 220,
     bmsFault: 221,

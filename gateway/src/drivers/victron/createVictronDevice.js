@@ -74,7 +74,7 @@ export function createVictronDevice(options) {
     await readPowerRegisters().catch(error =>
       controlObstacles.push(`${error.message}. Set --unit-id to the VE.Bus unit id.`),
     );
-    return { wallClockMs: null, temperatureSensor: null, controlObstacles };
+    return { wallClockMs: null, bmsCurrentA: null, temperatureSensor: null, controlObstacles };
   }
 
   async function planTarget(target, { site, savedSettings }) {

@@ -1,0 +1,3 @@
+export const reportOk = message => ({ status: 'ok', message });
+export const reportUnverified = message => ({ status: 'unverified', message });
+export const reportFailure = message => ({ status: 'failed', message });
