@@ -5,6 +5,8 @@ import { redactText, sanitizeCrashEvent } from './sanitizeCrashEvent';
 const PRIVACY_OPTIONS = {
   beforeSend: sanitizeCrashEvent,
   beforeBreadcrumb: () => null,
+  // This integration sends timings of native calls from a timer, also in the background.
+  integrations: defaults => defaults.filter(({ name }) => name !== 'TurboModuleContext'),
   maxBreadcrumbs: 0,
   attachScreenshot: false,
   attachViewHierarchy: false,
