@@ -80,16 +80,22 @@ paths:
     $ref: './openapi/alerts.yaml#/paths/~1alarms~1{alarmId}'
   /alarms/{alarmId}/ack:
     $ref: './openapi/alerts.yaml#/paths/~1alarms~1{alarmId}~1ack'
+  /alarm-acknowledgements:
+    $ref: './openapi/alerts.yaml#/paths/~1alarm-acknowledgements'
+  /alarm-summary:
+    $ref: './openapi/alerts.yaml#/paths/~1alarm-summary'
+  /site-summaries:
+    $ref: './openapi/alerts.yaml#/paths/~1site-summaries'
   /me/prefs:
     $ref: './openapi/alerts.yaml#/paths/~1me~1prefs'
   /me/installation:
     $ref: './openapi/alerts.yaml#/paths/~1me~1installation'
   /me/notifications:
     $ref: './openapi/alerts.yaml#/paths/~1me~1notifications'
+  /me/notifications/receipts:
+    $ref: './openapi/alerts.yaml#/paths/~1me~1notifications~1receipts'
   /gateway/alarms:
     $ref: './openapi/alerts.yaml#/paths/~1gateway~1alarms'
-  /site-summaries:
-    $ref: './openapi/alerts.yaml#/paths/~1site-summaries'
 
   /regions:
     $ref: './openapi/outages.yaml#/paths/~1regions'

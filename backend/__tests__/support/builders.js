@@ -2,9 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { insertSession } from '../../src/repositories/deviceSessionRepository.js';
 import { insertUser } from '../../src/repositories/userRepository.js';
 import { signAccessToken } from '../../src/services/accessTokenService.js';
+import { createUser } from '../../src/services/accountService.js';
 import { createGatewayKey } from '../../src/services/gatewayKeyService.js';
 import { setMemberRole } from '../../src/services/memberService.js';
 import { createSite } from '../../src/services/siteService.js';
+
+function buildIdentity(name) {
+  const login = `user-${randomUUID()}`;
+  return { login, email: `${login}@example.com`, name };
+}
 
 /** Signs `user` in on one more device. `getToken` returns a token that is valid at any clock time. */
 export async function createTestSession(context, user) {
@@ -24,11 +30,8 @@ export async function createTestSession(context, user) {
 
 /** Creates a signed-in user without a password, as a member of `site` if that is given. */
 export async function createTestUser(context, { site, role = 'owner', name = 'User' } = {}) {
-  const login = `user-${randomUUID()}`;
   const user = await insertUser(context.pool, {
-    login,
-    email: `${login}@example.com`,
-    name,
+    ...buildIdentity(name),
     passwordHash: '',
     nowMs: context.clock.now(),
   });
@@ -49,4 +52,9 @@ export async function createTestSite(context, fields) {
   const owner = await createTestUser(context, { site, name: 'Owner' });
   const { id, key } = await createGatewayKey(context, { siteId: site.id });
   return { site, owner, gateway: { id, getToken: () => key } };
+}
+
+/** Creates a user who can sign in; the result includes the `password`. */
+export async function createTestAccount(context, { password = 'test-password' } = {}) {
+  return { ...(await createUser(context, { ...buildIdentity('User'), password })), password };
 }

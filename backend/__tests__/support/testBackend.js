@@ -14,6 +14,25 @@ export const TEST_ENVIRONMENT = {
   REQUESTS_PER_MINUTE: '1000000',
 };
 
+/** Starts one API process's worth of state: a pool, a LISTEN connection and a listener. */
+export async function startTestReplica({ config, clock, logger }) {
+  const context = createContext({ config, clock, logger });
+  const api = await startApi(context, { validateResponses: true });
+  return {
+    context,
+    url: api.url,
+    request: supertest(api.url),
+
+    /** Returns a supertest agent that authenticates as a user or a gateway from builders.js. */
+    requestAs: caller => supertest.agent(api.url).auth(caller.getToken(), { type: 'bearer' }),
+
+    async stop() {
+      await api.stop();
+      await closeContext(context);
+    },
+  };
+}
+
 /**
  * Starts the API on a database of its own, with a fake clock. A response that violates
  * openapi.yaml becomes a 500, whose cause is printed. `config` overrides parsed settings.
@@ -27,25 +46,18 @@ export async function startTestBackend({
   const database = await createTestDatabase();
   const clock = createFakeClock(startTime);
   const baseConfig = readApiConfig({ ...TEST_ENVIRONMENT, DATABASE_URL: database.url, ...env });
-  const context = createContext({ config: { ...baseConfig, ...config }, clock, logger });
-  const api = await startApi(context, { validateResponses: true });
+  const replica = await startTestReplica({ config: { ...baseConfig, ...config }, clock, logger });
 
   return {
-    context,
+    ...replica,
     clock,
     database,
-    url: api.url,
-    request: supertest(api.url),
-
-    /** Returns a supertest agent that authenticates as a user or a gateway from builders.js. */
-    requestAs: caller => supertest.agent(api.url).auth(caller.getToken(), { type: 'bearer' }),
 
     /** Runs the queued jobs that are due by the database's clock. */
-    runQueuedJobs: () => runOnce(createRunnerOptions(context)),
+    runQueuedJobs: () => runOnce(createRunnerOptions(replica.context)),
 
     async stop() {
-      await api.stop();
-      await closeContext(context);
+      await replica.stop();
       await database.drop();
     },
   };

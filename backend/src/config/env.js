@@ -2,7 +2,6 @@ import { createSecretKey } from 'node:crypto';
 import { SECOND_MS } from '@komora/domain/time';
 import dotenv from 'dotenv';
 import { number, string } from 'yup';
-import { readAlertSettings } from './alertSettings.js';
 import { readOutageSettings } from './outageSettings.js';
 import { readVariable } from './readVariable.js';
 import { readScheduleSettings } from './scheduleSettings.js';
@@ -36,7 +35,6 @@ export function readConfig(env) {
     ),
     metricsHost: readVariable(env, 'METRICS_HOST', string().default('127.0.0.1')),
     metricsPort: readVariable(env, 'METRICS_PORT', portSchema),
-    ...readAlertSettings(env),
     ...readOutageSettings(env),
     ...readScheduleSettings(env),
   };

@@ -1,5 +1,5 @@
 import { createNotFoundError, createUnauthenticatedError, RequestError } from '../errors.js';
-import { verifySession } from '../services/signInService.js';
+import { verifySession } from '../services/deviceSessionService.js';
 
 const ROLES_BY_ACCESS_RULE = {
   siteMember: ['owner', 'operator', 'viewer'],
@@ -17,7 +17,10 @@ function assertSiteRole(role, accessRule) {
 }
 
 async function authorizeUser({ context, auth, openapi }, accessRule) {
-  const { siteId, role } = await verifySession(context, auth, openapi.pathParams.siteId);
+  const { siteId, role } = await verifySession(context, {
+    ...auth,
+    siteId: openapi.pathParams.siteId,
+  });
   if (accessRule !== 'user') {
     assertSiteRole(role, accessRule);
   }

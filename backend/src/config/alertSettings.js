@@ -1,3 +1,0 @@
-export function readAlertSettings(_env) {
-  return {};
-}
