@@ -10,7 +10,8 @@ const STARTUP_TOLERANCE_MS = MINUTE_MS;
 export function createSynchronizedClock(clock, lastKnownTimeMs) {
   let offsetMs = Math.max(clock.now(), lastKnownTimeMs) - clock.monotonicNow();
   // A board without a real-time clock boots in the past.
-  let isReliable = clock.now() >= lastKnownTimeMs - STARTUP_TOLERANCE_MS;
+  const isStartTimePlausible = clock.now() >= lastKnownTimeMs - STARTUP_TOLERANCE_MS;
+  let isSynchronized = false;
 
   function getTimeMs() {
     return Math.round(clock.monotonicNow() + offsetMs);
@@ -24,13 +25,14 @@ export function createSynchronizedClock(clock, lastKnownTimeMs) {
     const timeMs = getTimeMs();
     const correctedTimeMs = Math.min(Math.max(timeMs, serverTimeMs), serverTimeMs + roundTripMs);
     offsetMs += correctedTimeMs - timeMs;
-    isReliable = true;
+    isSynchronized = true;
   }
 
   return {
     now: getTimeMs,
     monotonicNow: () => clock.monotonicNow(),
-    isReliable: () => isReliable,
+    isSynchronized: () => isSynchronized,
+    isReliable: () => isSynchronized || isStartTimePlausible,
     synchronizeTime,
   };
 }

@@ -66,7 +66,7 @@ export function createBackendConnection({ backendUrl, gatewayKey, signal }) {
   }
 
   return {
-    fetchConfig: () => requestUpdates('/gateway/config'),
+    fetchConfig: timeoutMs => requestUpdates('/gateway/config', timeoutMs),
     pollUpdates: configVersion =>
       requestUpdates(`/gateway/updates?configVersion=${configVersion}`, LONG_POLL_TIMEOUT_MS),
     sendSamples: samples => sendRequest('/gateway/telemetry', { body: { samples } }),

@@ -1,4 +1,4 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { waitUnlessAborted } from '../duration.js';
 
 const INITIAL_DELAY_MS = 250;
 // Shorter than the 20 s lifetime of a command, so one sent after a reconnection still arrives.
@@ -27,8 +27,7 @@ export async function repeatWithBackoff(task, { signal, logger }) {
       failureCount += 1;
       const level = failureCount === 1 ? 'warn' : 'debug';
       logger[level]({ task: task.name, err: error }, 'Backend request failed; retrying');
-      const delayMs = calculateRetryDelayMs(failureCount, Math.random());
-      await Promise.allSettled([waitForTimeout(delayMs, null, { signal })]);
+      await waitUnlessAborted(calculateRetryDelayMs(failureCount, Math.random()), signal);
     }
   }
 }

@@ -26,8 +26,8 @@ export function createUpdatePoller({ connection, clock, onConfig, onCommand }) {
   }
 
   /** The reply comes at once, so it bounds the server time more tightly than a long poll does. */
-  async function synchronizeConfig() {
-    await receiveReply(connection.fetchConfig);
+  async function synchronizeConfig(timeoutMs) {
+    await receiveReply(() => connection.fetchConfig(timeoutMs));
     syncDueAtMonotonicMs = clock.monotonicNow() + TIME_SYNC_INTERVAL_MS;
   }
 

@@ -51,23 +51,33 @@ export function createUploader({ connection, store, sampleBuffer, signal, logger
     }
   }
 
-  async function uploadOutbox(queueName, sendItems) {
-    const items = store.getState().outbox[queueName].slice(0, OUTBOX_BATCH_SIZE);
-    if (items.length > 0) {
-      await uploadBatch(sendItems, items);
-      store.removeFromOutbox(queueName, items);
-    }
+  const senderByQueueName = {
+    commandResults: sendCommandResults,
+    alarms: connection.sendAlarms,
+    slotResults: connection.sendSlotResults,
+  };
+
+  function listOutboxBatches() {
+    return Object.keys(senderByQueueName)
+      .map(queueName => ({
+        queueName,
+        items: store.listOutbox(queueName).slice(0, OUTBOX_BATCH_SIZE),
+      }))
+      .filter(batch => batch.items.length > 0);
+  }
+
+  async function uploadOutboxBatch({ queueName, items }) {
+    await uploadBatch(senderByQueueName[queueName], items);
+    store.removeFromOutbox(queueName, items);
   }
 
   /** Rejects if any upload fails, after attempting all of them. */
   async function uploadCurrentData() {
-    // The app re-reads telemetry when it sees a command's result, so the sample goes first.
+    // The app re-reads telemetry when it sees a command's result. Listing the batches first
+    // guarantees that no result overtakes the sample of its cycle.
+    const batches = listOutboxBatches();
     const sampleOutcomes = await Promise.allSettled([uploadLiveSample()]);
-    const outboxOutcomes = await Promise.allSettled([
-      uploadOutbox('commandResults', sendCommandResults),
-      uploadOutbox('alarms', connection.sendAlarms),
-      uploadOutbox('slotResults', connection.sendSlotResults),
-    ]);
+    const outboxOutcomes = await Promise.allSettled(batches.map(uploadOutboxBatch));
     const failure = [...sampleOutcomes, ...outboxOutcomes].find(outcome => outcome.reason);
     if (failure) {
       throw failure.reason;
@@ -75,8 +85,7 @@ export function createUploader({ connection, store, sampleBuffer, signal, logger
   }
 
   function hasPendingData() {
-    const queues = Object.values(store.getState().outbox);
-    return liveSample !== null || queues.some(queue => queue.length > 0) || !sampleBuffer.isEmpty();
+    return liveSample !== null || listOutboxBatches().length > 0 || !sampleBuffer.isEmpty();
   }
 
   async function uploadPendingData() {

@@ -1,0 +1,56 @@
+import { listTemperatureAlarms, updateTemperatureState } from '@komora/domain/temperatureMonitor';
+import { toIsoString } from '@komora/domain/time';
+import { debounceAlarms } from '../alarms/alarmEpisodes.js';
+import { listGridAlarms } from '../alarms/gatewayAlarms.js';
+import { listPlausibilityAlarms, updatePlausibilityState } from '../alarms/plausibility.js';
+import { updateGridState } from './gridState.js';
+
+/** Returns the fields of `state` that one device reading advances. */
+export function observeReading(state, reading, nowMs) {
+  const site = state.config?.site;
+  const grid = updateGridState(state.grid, { ...reading, ...state.ownerSettings }, nowMs);
+  // Thresholds and capacity are unknown until the first config arrives.
+  const temperature = site
+    ? updateTemperatureState(state.temperature, reading, {
+        thresholds: site.temperatureThresholds,
+        nowMs,
+      })
+    : state.temperature;
+  const plausibility = site
+    ? updatePlausibilityState(state.plausibility, reading, { capacityKWh: site.capacityKWh, nowMs })
+    : state.plausibility;
+  const debouncedAlarms = debounceAlarms(state.debouncedAlarms, [
+    ...reading.alarms,
+    ...listPlausibilityAlarms(plausibility, reading),
+  ]);
+  const readingAlarms = [
+    ...debouncedAlarms,
+    ...listTemperatureAlarms(temperature, reading),
+    ...listGridAlarms(grid, reading.socPct),
+  ];
+  return { grid, temperature, plausibility, debouncedAlarms, readingAlarms };
+}
+
+/** Builds the input of the control rules. Without a reliable clock, no schedule applies. */
+export function buildSnapshot(state, { reading, nowMs, isClockReliable, controlState }) {
+  const { mode, socMin, socMax, manualAction } = state.ownerSettings;
+  const { site, slots, outages } = state.config;
+  return {
+    nowMs,
+    site,
+    slots: isClockReliable ? slots : [],
+    outages: isClockReliable ? outages : { ...outages, windows: [] },
+    mode,
+    manualAction,
+    grid: state.grid,
+    telemetry: {
+      ...reading,
+      ts: toIsoString(nowMs),
+      socPct: state.plausibility.isSocStuck ? null : reading.socPct,
+      socMin,
+      socMax,
+      controlState,
+      temperatureConditions: state.temperature.conditions,
+    },
+  };
+}
