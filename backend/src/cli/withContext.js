@@ -1,6 +1,7 @@
 import { loadEnvironment, readConfig } from '../config/env.js';
 import { closeContext, createContext } from '../context.js';
 import { createLogger } from '../logger.js';
+import { getSite } from '../services/siteService.js';
 
 /** Wraps a commander action that needs the database: `action(context, ...arguments, options)`. */
 export function withContext(action) {
@@ -14,4 +15,12 @@ export function withContext(action) {
       await closeContext(context);
     }
   };
+}
+
+/** Like `withContext`, for a command whose first argument must be the id of an existing site. */
+export function withSite(action) {
+  return withContext(async (context, siteId, ...otherArguments) => {
+    await getSite(context, { siteId });
+    await action(context, siteId, ...otherArguments);
+  });
 }

@@ -18,3 +18,27 @@ export async function findValidGatewayKey(db, { keyHash, nowMs }) {
   });
   return rows[0] ?? null;
 }
+
+export async function listGatewayKeys(db, { siteId }) {
+  const { rows } = await db.query(
+    `SELECT ${KEY_COLUMNS} FROM gateway_keys WHERE site_id = $1 ORDER BY created_at`,
+    [siteId],
+  );
+  return rows;
+}
+
+/** Sets the expiry of the site's keys; an earlier expiry is kept. */
+export async function expireGatewayKeys(db, { siteId, expiresAtMs }) {
+  await db.query('UPDATE gateway_keys SET expires_at = least(expires_at, $2) WHERE site_id = $1', [
+    siteId,
+    new Date(expiresAtMs),
+  ]);
+}
+
+export async function deleteGatewayKey(db, { gatewayKeyId }) {
+  const { rows } = await db.query(
+    `DELETE FROM gateway_keys WHERE id = $1 RETURNING ${KEY_COLUMNS}`,
+    [gatewayKeyId],
+  );
+  return rows[0] ?? null;
+}

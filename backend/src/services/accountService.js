@@ -1,6 +1,6 @@
 import { ACCOUNT_DELETION_PERIOD_DAYS } from '@komora/domain/account';
 import { DAY_MS } from '@komora/domain/time';
-import { RequestError } from '../errors.js';
+import { createNotFoundError, RequestError } from '../errors.js';
 import * as userRepository from '../repositories/userRepository.js';
 import { confirmPassword, hashNewPassword } from './passwordService.js';
 
@@ -30,6 +30,14 @@ export function getUser({ pool }, { userId }) {
 /** `login` is a login or an email. Returns the user or null. */
 export function findUserByLogin({ pool }, { login }) {
   return userRepository.findUserByLogin(pool, { login: normalizeLogin(login) });
+}
+
+export async function getUserByLogin(context, { login }) {
+  const user = await findUserByLogin(context, { login });
+  if (!user) {
+    throw createNotFoundError(`User ${login}`);
+  }
+  return user;
 }
 
 export function listUsers({ pool }) {

@@ -1,13 +1,18 @@
 import { validatePassword } from '@komora/domain/account';
 import { withTransaction } from '../db/transaction.js';
-import { assertNoViolation, RequestError } from '../errors.js';
+import { RequestError } from '../errors.js';
 import { deleteOtherSessions } from '../repositories/deviceSessionRepository.js';
 import { findPasswordHash, updatePasswordHash } from '../repositories/userRepository.js';
 import { hashPassword, verifyPassword } from '../utils/passwordHashing.js';
 import { ATTEMPT_LIMITS, consumeAttempt, resetAttempts } from './attemptLimitService.js';
 
 export function hashNewPassword(password) {
-  assertNoViolation(validatePassword(password));
+  const violation = validatePassword(password);
+  if (violation) {
+    const { min, max } = violation.params;
+    const message = `New password must have ${min} to ${max} characters`;
+    throw new RequestError(422, violation.code, message, violation.params);
+  }
   return hashPassword(password);
 }
 

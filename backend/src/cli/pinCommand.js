@@ -1,0 +1,24 @@
+import { createPublicKey, hash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+function parsePublicKey(pem, filePath) {
+  try {
+    return createPublicKey(pem);
+  } catch (cause) {
+    const message = `${filePath} is not a PEM certificate, public key or unencrypted private key`;
+    throw new Error(message, { cause });
+  }
+}
+
+async function printPin(filePath) {
+  const publicKey = parsePublicKey(await readFile(filePath), filePath);
+  console.log(hash('sha256', publicKey.export({ type: 'spki', format: 'der' }), 'base64'));
+}
+
+export function addPinCommand(program) {
+  program
+    .command('pin')
+    .description('print the TLS pin (base64 SHA-256 of the public key); needs no database')
+    .argument('<file>', 'PEM certificate, chain (its first certificate), public key or private key')
+    .action(printPin);
+}

@@ -1,0 +1,3 @@
+export function printJson(value) {
+  console.log(JSON.stringify(value, null, 2));
+}
