@@ -9,7 +9,7 @@ paths:
         - name: cursor
           in: query
           description: The `nextCursor` of the previous page.
-          schema: { type: string, pattern: '^[0-9]{1,15}$' }
+          schema: { $ref: './common.yaml#/components/schemas/Uuid' }
         - name: limit
           in: query
           schema: { type: integer, minimum: 1, maximum: 100, default: 30 }

@@ -1,5 +1,7 @@
 import { accountRoutes } from './accountRoutes.js';
 import { alertRoutes } from './alertRoutes.js';
+import { commandRoutes } from './commandRoutes.js';
+import { gatewayRoutes } from './gatewayRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
 import { historyRoutes } from './historyRoutes.js';
 import { outageRoutes } from './outageRoutes.js';
@@ -9,7 +11,9 @@ import { siteRoutes } from './siteRoutes.js';
 // Express tries the routers in order, so the busiest come first.
 export const routers = [
   historyRoutes,
+  gatewayRoutes,
   alertRoutes,
+  commandRoutes,
   siteRoutes,
   outageRoutes,
   scheduleRoutes,
