@@ -60,6 +60,7 @@ const MESSAGES_BY_SOURCE = {
     GRID_RESTORED: 'The grid is on again',
     OUTAGE_SCHEDULE_CHANGED: 'The outage windows of the group have changed',
     OUTAGE_EMERGENCY: 'Emergency outages have begun',
+    OUTAGE_GROUPS_CHANGED: 'The grid operator has renumbered its groups',
   },
   soc: { LOW_SOC: "SOC is below the user's threshold" },
 };
@@ -72,6 +73,7 @@ const EVENT_CODES = [
   'GRID_RESTORED',
   'OUTAGE_SCHEDULE_CHANGED',
   'OUTAGE_EMERGENCY',
+  'OUTAGE_GROUPS_CHANGED',
 ];
 
 export const ALARM_SOURCES = Object.keys(MESSAGES_BY_SOURCE);

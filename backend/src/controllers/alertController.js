@@ -25,6 +25,10 @@ export async function getAlarmSummary({ context, auth }, res) {
   res.json(await userAlarmService.getAlarmSummary(context, { userId: auth.userId }));
 }
 
+export async function listSiteSummaries({ context, auth }, res) {
+  res.json(await userAlarmService.listSiteSummaries(context, { userId: auth.userId }));
+}
+
 export async function getPrefs({ context, auth }, res) {
   res.json(await preferenceService.getPrefs(context, { userId: auth.userId }));
 }

@@ -3,6 +3,7 @@ import { SITE_OFFLINE_AFTER_MS } from '@komora/domain/telemetry';
 import { MINUTE_MS } from '@komora/domain/time';
 import { withTransaction } from '../db/transaction.js';
 import { clearAlarmByCode, listActiveAlarmUserIds } from '../repositories/alarmRepository.js';
+import { listOnlineStatusChanges } from '../repositories/siteStatusRepository.js';
 import { raiseAlarm } from './alarmService.js';
 import { listMemberPrefs } from './preferenceService.js';
 
@@ -54,6 +55,21 @@ export async function evaluateTelemetryAlarms({ pool, clock }, { siteId, previou
   if (canCrossLowSocLevel(previousSocPct, latest.socPct)) {
     await withTransaction(pool, db =>
       updateLowSocAlarms(db, { siteId, previousSocPct, latest, nowMs }),
+    );
+  }
+}
+
+/**
+ * Raises SYSTEM_OFFLINE for sites that have stopped reporting. It also ends the episode of a site
+ * whose upload coincided with the previous run and so found nothing to clear.
+ */
+export async function detectOfflineSites({ pool, clock }) {
+  const nowMs = clock.now();
+  const changes = await listOnlineStatusChanges(pool, { cutoffMs: nowMs - SITE_OFFLINE_AFTER_MS });
+  for (const { siteId, lastSeenAt, online } of changes) {
+    const alarm = { siteId, code: 'SYSTEM_OFFLINE', severity: 'warning', params: { lastSeenAt } };
+    await withTransaction(pool, db =>
+      online ? reportSystemOnline(db, { siteId, nowMs }) : raiseAlarm(db, { ...alarm, nowMs }),
     );
   }
 }

@@ -1,6 +1,8 @@
 import { canAcknowledgeAlarm, getAlarmMessage } from '@komora/domain/alarmCodes';
+import { SITE_OFFLINE_AFTER_MS } from '@komora/domain/telemetry';
 import { createNotFoundError, RequestError } from '../errors.js';
 import * as alarmRepository from '../repositories/alarmRepository.js';
+import { listSiteStatuses } from '../repositories/siteStatusRepository.js';
 import * as userAlarmRepository from '../repositories/userAlarmRepository.js';
 
 const SUMMARY_LIMIT = 100;
@@ -62,7 +64,7 @@ export function acknowledgeAlarms({ pool, clock }, { userId, until, source }) {
   });
 }
 
-export function countOpenAlarmsBySite({ pool }, { userId }) {
+function countOpenAlarmsBySite({ pool }, { userId }) {
   return userAlarmRepository.countOpenAlarms(pool, { userId, limit: SUMMARY_LIMIT });
 }
 
@@ -75,4 +77,17 @@ export async function getAlarmSummary(context, { userId }) {
     openAlarmCount: siteCounts.reduce((sum, site) => sum + site.openAlarmCount, 0),
     criticalAlarms: criticalRows.map(serializeAlarm),
   };
+}
+
+export async function listSiteSummaries(context, { userId }) {
+  const cutoffMs = context.clock.now() - SITE_OFFLINE_AFTER_MS;
+  const [statuses, siteCounts] = await Promise.all([
+    listSiteStatuses(context.pool, { userId, cutoffMs }),
+    countOpenAlarmsBySite(context, { userId }),
+  ]);
+  const countBySiteId = new Map(siteCounts.map(site => [site.siteId, site.openAlarmCount]));
+  return statuses.map(status => ({
+    ...status,
+    openAlarmCount: countBySiteId.get(status.siteId) ?? 0,
+  }));
 }
