@@ -149,6 +149,17 @@ describe('after a 401', () => {
     expect(platform.secureStorage.getItems().session).toContain('refresh-2');
   });
 
+  it('does not use the rotated tokens before they are stored', async () => {
+    platform.secureStorage.setItem = () => new Promise(() => {});
+    api.get('/sites');
+
+    setTimeout(() => api.get('/sites'), 200);
+    await jest.runAllTimersAsync();
+
+    const sentHeaders = server.history.get.map(({ headers }) => headers.Authorization);
+    expect(sentHeaders).toEqual(['Bearer access-1', 'Bearer access-1']);
+  });
+
   it('shares one refresh between concurrent requests', async () => {
     await settleRequest(Promise.all(Array.from({ length: 20 }, () => api.get('/sites'))));
 

@@ -29,7 +29,6 @@ export function createApi({ platform, tokenStore, onSessionExpired, ...connectio
   async function rotateTokens(refreshToken, generation) {
     const request = { method: 'post', url: '/auth/refresh', data: { refreshToken } };
     const tokens = await sendInSession(request, generation);
-    // After a failed keychain write the new tokens still work from memory.
     await tokenStore.updateSession(tokens).catch(platform.crashReporter.captureError);
   }
 

@@ -47,11 +47,22 @@ export function createTokenStore({ secureStorage }) {
       session = { userId: null, accessToken, refreshToken };
     },
 
+    /**
+     * Writes before it changes the copy in memory: the first use of a new access token retires
+     * the previous refresh token. When the write fails, the changes still apply in memory.
+     */
     async updateSession(changes) {
-      if (session) {
-        const updatedSession = { ...session, ...changes };
-        session = updatedSession;
+      const previousSession = session;
+      if (!previousSession) {
+        return;
+      }
+      const updatedSession = { ...previousSession, ...changes };
+      try {
         await enqueueOperation(() => sessionRecord.write(updatedSession));
+      } finally {
+        if (session === previousSession) {
+          session = updatedSession;
+        }
       }
     },
 
