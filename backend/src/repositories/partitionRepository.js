@@ -7,10 +7,11 @@ function getPartitionName(table, startMs) {
 
 /**
  * Creating or dropping a partition locks the whole table. Behind a long reader such as pg_dump the
- * statement fails quickly, because every upload would queue behind its lock request.
+ * statement fails quickly, because every upload would queue behind its lock request. The timeout
+ * exceeds the one second after which PostgreSQL cancels an autovacuum that holds the lock.
  */
 async function alterPartitions(db, statement) {
-  await db.query(`SET LOCAL lock_timeout = '1s'; ${statement}`);
+  await db.query(`SET LOCAL lock_timeout = '3s'; ${statement}`);
 }
 
 /** Lists the start, in epoch ms, of each partition of `table` except the default one. */

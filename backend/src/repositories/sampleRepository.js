@@ -1,3 +1,5 @@
+import { TELEMETRY_TABLES } from './telemetryTables.js';
+
 // In the column order of telemetry_samples, after site_id.
 const STORED_FIELDS = [
   'ts',
@@ -54,4 +56,11 @@ export async function findLatestSample(db, { siteId }) {
     values: [siteId],
   });
   return rows[0]?.sample ?? null;
+}
+
+/** Deletes the samples and rollups of sites, which no foreign key does for these tables. */
+export async function deleteSiteHistory(db, { siteIds }) {
+  for (const table of TELEMETRY_TABLES) {
+    await db.query(`DELETE FROM ${table.name} WHERE site_id = ANY($1)`, [siteIds]);
+  }
 }

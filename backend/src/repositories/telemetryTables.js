@@ -21,3 +21,5 @@ export const HOURLY_ROLLUP_TABLE = {
   // The longest run of 13 calendar months.
   retentionMs: 397 * DAY_MS,
 };
+
+export const TELEMETRY_TABLES = [SAMPLE_TABLE, FIVE_MINUTE_ROLLUP_TABLE, HOURLY_ROLLUP_TABLE];

@@ -1,11 +1,7 @@
 import { getBucketStartMs } from '@komora/domain/history';
 import { HOUR_MS } from '@komora/domain/time';
 import * as partitionRepository from '../repositories/partitionRepository.js';
-import {
-  FIVE_MINUTE_ROLLUP_TABLE,
-  HOURLY_ROLLUP_TABLE,
-  SAMPLE_TABLE,
-} from '../repositories/telemetryTables.js';
+import { TELEMETRY_TABLES } from '../repositories/telemetryTables.js';
 import { rollUpTelemetry } from './rollupService.js';
 
 /**
@@ -37,7 +33,7 @@ export async function maintainTelemetryTables(context) {
   await rollUpTelemetry(context);
   const { pool, clock } = context;
   const nowMs = clock.now();
-  for (const table of [SAMPLE_TABLE, FIVE_MINUTE_ROLLUP_TABLE, HOURLY_ROLLUP_TABLE]) {
+  for (const table of TELEMETRY_TABLES) {
     const existingStartsMs = await partitionRepository.listPartitionStartsMs(pool, { table });
     await createUpcomingPartitions(pool, { table, existingStartsMs, nowMs });
     await removeExpiredRows(pool, { table, existingStartsMs, nowMs });
