@@ -1,6 +1,8 @@
+import { RequestError } from '@komora/backend/src/errors.js';
+
 /** Returns an error that the server answers as `{error: {code, message, details}}`. */
 export function createHttpError(status, code, details = {}) {
-  return Object.assign(new Error(code), { status, code, details });
+  return new RequestError(status, code, code, details);
 }
 
 /** Throws a domain rule's `{code, params}` result, if there is one, with `status`. */

@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 
+import { OPENAPI_VALIDATOR_OPTIONS } from '@komora/backend/src/config/openApi.js';
+import { sendError } from '@komora/backend/src/middlewares/sendError.js';
 import express from 'express';
+import { middleware as validateAgainstOpenApi } from 'express-openapi-validator';
 
 import { FEATURES } from './features/index.js';
 import { addSignInRoutes } from './features/sessionFeature.js';
@@ -42,16 +45,9 @@ function addScenarioRoutes(router, context) {
   });
 }
 
-function sendError(error, _request, response, _next) {
-  const { status = 500, code = 'INTERNAL_ERROR', message, details = {} } = error;
-  if (status === 500) {
-    console.error(error);
-  }
-  response.status(status).json({ error: { code, message, details } });
-}
-
-function createFakeApp(context) {
+function createFakeApp(context, { validateResponses }) {
   const app = express();
+  app.request.context = { logger: console };
   app.set('etag', false);
   app.use(express.json());
   app.use((_request, response, next) => {
@@ -63,6 +59,7 @@ function createFakeApp(context) {
     next();
   });
   addScenarioRoutes(app, context);
+  app.use(validateAgainstOpenApi({ ...OPENAPI_VALIDATOR_OPTIONS, validateResponses }));
   addSignInRoutes(app, context);
   app.use(authenticateUser(context));
   app.use('/sites/:siteId', authorizeSite(context));
@@ -76,12 +73,13 @@ function createFakeApp(context) {
 
 /**
  * Serves the API from fresh in-memory fixtures on the loopback interface. `clock.now()` drives
- * telemetry, command resolution and the `Date` header.
+ * telemetry, command resolution and the `Date` header. Requests are checked against openapi.yaml;
+ * with `validateResponses`, a response that violates it becomes a 500.
  */
-export async function startFakeApi({ port = 0, clock = Date } = {}) {
+export async function startFakeApi({ port = 0, clock = Date, validateResponses = false } = {}) {
   const context = { state: { sessions: [] }, clock };
   resetState(context);
-  const server = createFakeApp(context).listen(port, '127.0.0.1');
+  const server = createFakeApp(context, { validateResponses }).listen(port, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${server.address().port}`,

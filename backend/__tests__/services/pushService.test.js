@@ -1,15 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
-import { setImmediate } from 'node:timers/promises';
-import { closeContext, createContext } from '../../src/context.js';
 import { withTransaction } from '../../src/db/transaction.js';
 import { raiseAlarm, storeGatewayAlarms } from '../../src/services/alarmService.js';
 import { removeMember } from '../../src/services/memberService.js';
 import { getNotificationTopic } from '../../src/services/pushService.js';
 import { createAlarmClient, getCodes } from '../support/alarms.js';
 import { createTestSession, createTestSite, createTestUser } from '../support/builders.js';
-import { startTestBackend } from '../support/testBackend.js';
+import { waitUntil } from '../support/concurrency.js';
+import { startTestBackend, startTestReplica } from '../support/testBackend.js';
 
 const backend = await startTestBackend();
 const { context, clock, requestAs } = backend;
@@ -28,9 +27,7 @@ async function receiveNotifications(user) {
 /** Resolves, once the server holds the poll, to `{reply}`: the promise of its alarms. */
 async function startLongPoll(user, waitSeconds) {
   const reply = listNotifications(user, { waitSeconds });
-  while (context.notifier.countSubscribers(getNotificationTopic(user.sessionId)) === 0) {
-    await setImmediate();
-  }
+  await waitUntil(() => context.notifier.countSubscribers(getNotificationTopic(user.sessionId)));
   return { reply };
 }
 
@@ -79,11 +76,11 @@ describe('notification delivery', () => {
 
   it('wakes a long poll when another replica stores the alarm', async t => {
     const { site, owner } = await createNotifiedSite();
-    const replica = createContext(context);
-    t.after(() => closeContext(replica));
+    const replica = await startTestReplica(context);
+    t.after(replica.stop);
     const { reply } = await startLongPoll(owner, 8);
 
-    await storeGatewayAlarms(replica, { siteId: site.id, alarms: [client.buildEpisode()] });
+    await storeGatewayAlarms(replica.context, { siteId: site.id, alarms: [client.buildEpisode()] });
 
     assert.deepEqual(getCodes(await reply), ['BMS_FAULT']);
   });
