@@ -89,8 +89,8 @@ function checkInverterClock({ diagnostics: { wallClockMs }, site, nowMs }) {
     : reportFailure(`${errorMin} min ${direction} ${timezone}. Set the time on the inverter.`);
 }
 
-function checkControl({ diagnostics: { controlObstacles }, identity: { ratedPowerKW }, site }) {
-  const problems = [...controlObstacles];
+function checkControl({ diagnostics: { configurationErrors }, identity: { ratedPowerKW }, site }) {
+  const problems = [...configurationErrors];
   if (site && ratedPowerKW !== null && site.maxPowerKW > ratedPowerKW) {
     problems.push(`The site's maxPowerKW ${site.maxPowerKW} exceeds the rated ${ratedPowerKW} kW.`);
   }

@@ -46,14 +46,6 @@ export function createDeviceControl(device, driverName) {
     }
   }
 
-  // Idle and self-consumption are always written, because they are what ends a forced flow.
-  async function assertControllable({ action }) {
-    const [obstacle] = isForcedFlow(action) ? await device.listControlObstacles() : [];
-    if (obstacle) {
-      throw createWriteError(obstacle);
-    }
-  }
-
   // Each stage is read back before the next, so a lost limit never precedes a forcing flag.
   async function writeChanges(changes) {
     for (const stage of device.splitIntoStages(changes)) {
@@ -83,6 +75,15 @@ export function createDeviceControl(device, driverName) {
     await writeChanges(listChanges(writes, await settingsWriter.readValues()));
   }
 
+  // A device that ignores SOC limits is safer with its owner's settings than with the last target.
+  async function releaseIfUncontrollable(savedSettings) {
+    const [message] = await device.listConfigurationErrors();
+    if (message) {
+      await restoreSettings(savedSettings);
+      throw createWriteError(message);
+    }
+  }
+
   async function applyTarget(target, context) {
     assertValidTarget(target);
     const currentSettings = await settingsWriter.readValues();
@@ -95,7 +96,7 @@ export function createDeviceControl(device, driverName) {
 
     if (changes.length > 0 || setpoints.length > 0) {
       await assertSameDevice(context.savedSettings);
-      await assertControllable(target);
+      await releaseIfUncontrollable(context.savedSettings);
       context.signal?.throwIfAborted();
     }
     // A write that fails midway must not look like somebody else's change in the next call.

@@ -64,7 +64,7 @@ export function createDeyeDevice(map, options) {
     return decodeDeyeTelemetry(registers, map, { temperatureOffset, rawCellTemperatures });
   }
 
-  async function listControlObstacles() {
+  async function listConfigurationErrors() {
     const [basis] = await readValues(map.batteryControlBasis, 1);
     return basis === SOC_CONTROL_BASIS
       ? []
@@ -80,7 +80,7 @@ export function createDeyeDevice(map, options) {
     return {
       wallClockMs: await readDeviceTimeMs(),
       bmsCurrentA: decodeSigned(registers[bmsCurrent]),
-      controlObstacles: await listControlObstacles(),
+      configurationErrors: await listConfigurationErrors(),
       temperatureSensor: {
         configuredOffset: temperatureOffset,
         bmsTempC: decodeTemperature(registers[bmsTemp]),
@@ -98,7 +98,7 @@ export function createDeyeDevice(map, options) {
     identifyDevice,
     readTelemetry,
     readDiagnostics,
-    listControlObstacles,
+    listConfigurationErrors,
     planTarget: createDeyePlanner({ map, readDeviceTimeMs, getRatedPowerKW }),
     splitIntoStages: writes => splitIntoSafeStages(writes, map),
     settingsWriter: createRegisterWriter({ connection, unitId, allowedAddresses, writeGapMs }),

@@ -9,12 +9,12 @@ const USABLE_GRID_VOLTAGE_RANGE_V = { min: 195, max: 253 };
 const GENERATOR_INPUT_MODE = 0;
 const MIN_GENERATOR_POWER_W = 100;
 
-/** Decodes tenths of a degree above `offset`. Raw 0 means no sensor, whatever the offset. */
+/** Decodes tenths of a degree above `offset`. Raw 0 and 0xFFFF mean that there is no reading. */
 export function decodeTemperature(
   raw,
   { offset = STANDARD_TEMPERATURE_OFFSET, range = VALID_RANGES.batteryTempC } = {},
 ) {
-  return raw ? keepInRange((decodeSigned(raw) - offset) / 10, range) : null;
+  return decodeUnsigned(raw) ? keepInRange((decodeSigned(raw) - offset) / 10, range) : null;
 }
 
 /** Returns 10 on single-phase models that count in 0.1 A and 10 W; null if that is unknown. */

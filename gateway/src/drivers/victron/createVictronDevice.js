@@ -47,17 +47,17 @@ export function createVictronDevice(options) {
     return previousReading;
   }
 
-  async function listControlObstacles() {
+  async function listConfigurationErrors() {
     const [batteryLifeState] = await readOptionalSystemValues(SYSTEM.batteryLifeState, 1);
     const [dynamicEssMode = 0] = await readOptionalSystemValues(SYSTEM.dynamicEssMode, 1);
-    const obstacles = [];
+    const messages = [];
     if (batteryLifeState === KEEP_CHARGED_STATE) {
-      obstacles.push('ESS mode is "Keep batteries charged", which ignores SOC limits.');
+      messages.push('ESS mode is "Keep batteries charged", which ignores SOC limits.');
     }
     if (dynamicEssMode !== 0) {
-      obstacles.push(`Dynamic ESS (register ${SYSTEM.dynamicEssMode}) is on. Turn it off.`);
+      messages.push(`Dynamic ESS (register ${SYSTEM.dynamicEssMode}) is on. Turn it off.`);
     }
-    return obstacles;
+    return messages;
   }
 
   async function readPowerRegisters() {
@@ -70,11 +70,11 @@ export function createVictronDevice(options) {
   }
 
   async function readDiagnostics() {
-    const controlObstacles = await listControlObstacles();
+    const configurationErrors = await listConfigurationErrors();
     await readPowerRegisters().catch(error =>
-      controlObstacles.push(`${error.message}. Set --unit-id to the VE.Bus unit id.`),
+      configurationErrors.push(`${error.message}. Set --unit-id to the VE.Bus unit id.`),
     );
-    return { wallClockMs: null, bmsCurrentA: null, temperatureSensor: null, controlObstacles };
+    return { wallClockMs: null, bmsCurrentA: null, temperatureSensor: null, configurationErrors };
   }
 
   async function planTarget(target, { site, savedSettings }) {
@@ -91,7 +91,7 @@ export function createVictronDevice(options) {
     identifyDevice,
     readTelemetry,
     readDiagnostics,
-    listControlObstacles,
+    listConfigurationErrors,
     planTarget,
     splitIntoStages: writes => [writes],
     settingsWriter: createWriter(SYSTEM_UNIT_ID, [SYSTEM.minimumSoc, SYSTEM.essMode]),
