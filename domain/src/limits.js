@@ -6,11 +6,7 @@ export function isIntegerInRange(value, { min, max }) {
   return Number.isInteger(value) && value >= min && value <= max;
 }
 
-/** Returns the first violation as `{code, params}`, or null. The gap rule is checked first. */
-export function validateSocLimits({ socMin, socMax }) {
-  if (socMax - socMin < SOC_LIMIT_GAP_PCT) {
-    return { code: 'SOC_LIMIT_GAP', params: { gapPct: SOC_LIMIT_GAP_PCT } };
-  }
+export function validateSocRanges({ socMin, socMax }) {
   if (!isIntegerInRange(socMin, SOC_MIN_RANGE)) {
     return { code: 'SOC_MIN_RANGE', params: SOC_MIN_RANGE };
   }
@@ -18,4 +14,12 @@ export function validateSocLimits({ socMin, socMax }) {
     return { code: 'SOC_MAX_RANGE', params: SOC_MAX_RANGE };
   }
   return null;
+}
+
+/** Returns the first violation as `{code, params}`, or null. The gap rule is checked first. */
+export function validateSocLimits({ socMin, socMax }) {
+  if (socMax - socMin < SOC_LIMIT_GAP_PCT) {
+    return { code: 'SOC_LIMIT_GAP', params: { gapPct: SOC_LIMIT_GAP_PCT } };
+  }
+  return validateSocRanges({ socMin, socMax });
 }

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { RADII } from '../../config/theme';
+import useColors from '../../hooks/useColors';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import IconLabel from './IconLabel';
+
+/**
+ * A react-hook-form text field. The field's error message is a translation key, or `{key, params}`.
+ * `secure` masks the text and adds a button that reveals it.
+ */
+export default function TextField({ control, name, label, icon, secure = false, ...inputProps }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { field, fieldState } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const errorMessage = fieldState.error?.message;
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+
+  function handleBlur() {
+    setIsFocused(false);
+    field.onBlur();
+  }
+
+  return (
+    <View style={styles.field}>
+      <View
+        style={[
+          styles.frame,
+          {
+            backgroundColor: colors.card,
+            borderColor: errorMessage ? colors.error : validBorderColor,
+          },
+        ]}
+      >
+        <Icon name={icon} color="muted" />
+        <TextInput
+          label={label}
+          aria-label={label}
+          value={field.value}
+          onChangeText={field.onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          error={Boolean(errorMessage)}
+          secureTextEntry={secure && !isRevealed}
+          autoCapitalize="none"
+          autoCorrect={false}
+          underlineStyle={styles.underline}
+          style={[styles.input, { backgroundColor: colors.card }]}
+          {...inputProps}
+        />
+        {secure && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+            color="muted"
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      {errorMessage && (
+        <IconLabel
+          role="alert"
+          icon="alert-circle"
+          color="error"
+          label={t(errorMessage.key ?? errorMessage, errorMessage.params)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  frame: {
+    alignItems: 'center',
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    paddingLeft: 14,
+    paddingRight: 4,
+  },
+  input: { flex: 1, minWidth: 0 },
+  underline: { display: 'none' },
+});

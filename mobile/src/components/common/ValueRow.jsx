@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useRowDividerStyle } from './RowGroup';
+import Typography from './Typography';
+
+/** A label with its value opposite. `badge` is an element shown before the value. */
+export default function ValueRow({ label, value, badge }) {
+  const dividerStyle = useRowDividerStyle();
+  return (
+    <View accessible style={[styles.row, dividerStyle]}>
+      <Typography color="muted" style={styles.text}>
+        {label}
+      </Typography>
+      <View style={styles.value}>
+        {badge}
+        <Typography weight="semibold" align="right" style={styles.text}>
+          {value}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingVertical: 11,
+  },
+  value: {
+    alignItems: 'center',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  text: { flexShrink: 1 },
+});

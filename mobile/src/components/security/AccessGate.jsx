@@ -1,0 +1,3 @@
+export default function AccessGate({ children }) {
+  return children;
+}

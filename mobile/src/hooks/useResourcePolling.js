@@ -1,0 +1,26 @@
+import { SECOND_MS } from '@komora/domain/time';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectConnectionStatus, selectHasNetwork } from '../store/slices/connectionSlice';
+import useForegroundInterval from './useForegroundInterval';
+
+// Components that ask for one entry within this period share a request.
+const DEDUPLICATION_PERIOD_MS = 3 * SECOND_MS;
+
+/** Fetches the entry now, after a resume or a reconnection, and every `refreshIntervalMs`. */
+export default function useResourcePolling(
+  resource,
+  argument,
+  { refreshIntervalMs, enabled = true },
+) {
+  const dispatch = useDispatch();
+  const hasNetwork = useSelector(selectHasNetwork);
+  const isConnected = useSelector(state => selectConnectionStatus(state) === 'connected');
+  useForegroundInterval(
+    () => dispatch(resource.fetchIfOutdated(argument, DEDUPLICATION_PERIOD_MS)),
+    {
+      intervalMs: refreshIntervalMs,
+      enabled: enabled && hasNetwork,
+      restartKey: `${resource.getEntryId(argument)}:${isConnected}`,
+    },
+  );
+}

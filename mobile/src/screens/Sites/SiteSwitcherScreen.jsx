@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CacheBanner from '../../components/common/CacheBanner';
+import EmptyState from '../../components/common/EmptyState';
+import SearchField from '../../components/common/SearchField';
+import PullToRefresh from '../../components/layout/PullToRefresh';
+import StackScreen from '../../components/layout/StackScreen';
+import SiteRow from '../../components/sites/SiteRow';
+import { CARD_GAP, SCREEN_MARGIN } from '../../config/theme';
+import useSite from '../../hooks/useSite';
+import useSites from '../../hooks/useSites';
+import useSiteSummaries from '../../hooks/useSiteSummaries';
+import { matchesQuery } from '../../utils/text';
+
+const SEARCH_MIN_SITE_COUNT = 7;
+
+export default function SiteSwitcherScreen({ navigation }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const selectedSite = useSite();
+  const { sites, switchSite } = useSites();
+  const summaries = useSiteSummaries();
+  const [query, setQuery] = useState('');
+
+  function handleSelect(siteId) {
+    navigation.popToTop();
+    switchSite(siteId);
+  }
+
+  function renderSite({ item: site }) {
+    return (
+      <SiteRow
+        site={site}
+        summary={summaries.data?.find(({ siteId }) => siteId === site.id)}
+        isCurrent={!summaries.failure}
+        selected={site.id === selectedSite.id}
+        onPress={() => handleSelect(site.id)}
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={t('sites.title')} scrollable={false}>
+      {sites.length >= SEARCH_MIN_SITE_COUNT && (
+        <View style={styles.fixedItem}>
+          <SearchField label={t('sites.search')} value={query} onChange={setQuery} />
+        </View>
+      )}
+      {summaries.data && summaries.failure && (
+        <View style={styles.fixedItem}>
+          <CacheBanner status={summaries.failure} cachedAt={summaries.fetchedAtMs} />
+        </View>
+      )}
+      <FlashList
+        data={sites.filter(site => matchesQuery(site.name, query))}
+        keyExtractor={site => site.id}
+        renderItem={renderSite}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={summaries.refresh} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('sites.noMatch.title')}
+            message={t('sites.noMatch.message')}
+          />
+        }
+        contentContainerStyle={{
+          paddingBottom: insets.bottom + SCREEN_MARGIN,
+          paddingHorizontal: SCREEN_MARGIN,
+        }}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fixedItem: { paddingBottom: CARD_GAP, paddingHorizontal: SCREEN_MARGIN },
+});

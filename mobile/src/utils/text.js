@@ -1,0 +1,17 @@
+/** Joins the present `parts` with a middle dot. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function normalizeForSearch(text) {
+  // Keyboards produce three different apostrophes for Ukrainian.
+  return text.normalize().toLowerCase().replace(/['’ʼ]/g, '');
+}
+
+/** Returns whether `text` contains every word of `query`, in any letter case and order. */
+export function matchesQuery(text, query) {
+  const normalizedText = normalizeForSearch(text);
+  return normalizeForSearch(query)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}
