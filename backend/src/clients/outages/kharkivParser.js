@@ -1,0 +1,91 @@
+import { addDays, getLocalDate, HOUR_MS, KYIV_TIME_ZONE, toInstantMs } from '@komora/domain/time';
+import { parseAnnouncement } from './kharkivAnnouncements.js';
+import { parseKharkivPosts } from './kharkivPosts.js';
+import { buildDay, buildSchedule } from './scheduleDays.js';
+
+// The end of an emergency is rarely announced. It counts until midnight, and at least this long.
+const MIN_EMERGENCY_DURATION_MS = 6 * HOUR_MS;
+
+// The channel has no list of groups, and a post may name only the affected ones. Groups that posts
+// name are added to these.
+const INITIAL_GROUPS = [1, 2, 3, 4, 5, 6].flatMap(queue => [`${queue}.1`, `${queue}.2`]);
+
+/** Returns the start of the Kyiv day `dayCount` days before `nowMs`. */
+export function getEarlierDayStartMs(nowMs, dayCount) {
+  return toInstantMs(addDays(getLocalDate(nowMs, KYIV_TIME_ZONE), -dayCount), 0, KYIV_TIME_ZONE);
+}
+
+function subtractRange(ranges, cancelledRange) {
+  return ranges
+    .flatMap(({ startMinute, endMinute }) => [
+      { startMinute, endMinute: Math.min(endMinute, cancelledRange.startMinute) },
+      { startMinute: Math.max(startMinute, cancelledRange.endMinute), endMinute },
+    ])
+    .filter(({ startMinute, endMinute }) => startMinute < endMinute);
+}
+
+function applyCancellation(rowsByDate, { date, range, coversWholeDay }) {
+  if (rowsByDate.has(date) || coversWholeDay) {
+    const rows = [...(rowsByDate.get(date) ?? [])];
+    rowsByDate.set(
+      date,
+      new Map(rows.map(([group, ranges]) => [group, subtractRange(ranges, range)])),
+    );
+  }
+}
+
+/** Applies `posts` in order: a later schedule replaces an earlier one of the same date. */
+function replayPosts(posts) {
+  const rowsByDate = new Map();
+  let emergency = null;
+  for (const post of posts) {
+    const announcement = parseAnnouncement(post);
+    const postDate = getLocalDate(post.postedAtMs, KYIV_TIME_ZONE);
+    if (announcement?.type === 'schedule') {
+      rowsByDate.set(announcement.date, announcement.rangesByGroup);
+      emergency = announcement.date === postDate ? null : emergency;
+    } else if (announcement?.type === 'cancellation') {
+      applyCancellation(rowsByDate, announcement);
+    } else if (announcement?.type === 'emergencyStart') {
+      emergency = { date: postDate, startMs: post.postedAtMs, notice: announcement.notice };
+    } else if (announcement?.type === 'emergencyEnd') {
+      emergency = null;
+    }
+  }
+  return { rowsByDate, emergency };
+}
+
+/** Builds the schedule from yesterday on, as the channel's `posts` stated it at `nowMs`. */
+export function buildKharkivSchedule(posts, { knownGroups = [], nowMs }) {
+  const today = getLocalDate(nowMs, KYIV_TIME_ZONE);
+  const oldestPostMs = getEarlierDayStartMs(nowMs, 2);
+  const { rowsByDate, emergency } = replayPosts(
+    posts.filter(({ postedAtMs }) => oldestPostMs <= postedAtMs && postedAtMs <= nowMs),
+  );
+  const listedGroups = [...rowsByDate.values()].flatMap(rows => [...rows.keys()]);
+  const groups = [...new Set([...INITIAL_GROUPS, ...knownGroups, ...listedGroups])];
+  const days = [...rowsByDate]
+    .filter(([date]) => date >= addDays(today, -1))
+    .flatMap(([date, rows]) =>
+      groups.map(group => buildDay({ group, date, ranges: rows.get(group) })),
+    );
+  const schedule = buildSchedule(days, { fallbackGroups: groups, nowMs });
+
+  const isEmergency =
+    emergency &&
+    (emergency.date === today || nowMs - emergency.startMs < MIN_EMERGENCY_DURATION_MS);
+  if (!isEmergency) {
+    return schedule;
+  }
+  // The windows stay, since the schedule resumes without an announcement.
+  return {
+    ...schedule,
+    days: schedule.days.map(day => (day.date === today ? { ...day, status: 'emergency' } : day)),
+    notice: emergency.notice,
+  };
+}
+
+/** Parses the Kharkivoblenergo channel page, the markup of one post, or a JSON list of posts. */
+export function parseKharkivSchedule(text, options) {
+  return buildKharkivSchedule(parseKharkivPosts(text), options);
+}
