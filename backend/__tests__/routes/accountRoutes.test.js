@@ -6,8 +6,10 @@ import { eraseDueAccounts, findUserByLogin } from '../../src/services/accountSer
 import { pruneSessions, SESSION_IDLE_TIMEOUT_MS } from '../../src/services/deviceSessionService.js';
 import { setMemberRole } from '../../src/services/memberService.js';
 import { createSite } from '../../src/services/siteService.js';
+import { storeSamples } from '../../src/services/telemetryService.js';
 import { createTestAccount, createTestSession, createTestUser } from '../support/builders.js';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
+import { buildSample } from '../support/samples.js';
 import { startTestBackend } from '../support/testBackend.js';
 
 const NEW_PASSWORD = 'new-test-password';
@@ -188,6 +190,15 @@ describe('account deletion', () => {
     await runErasureAfter(14 * DAY_MS);
 
     assert.equal(await findSite(context.pool, { siteId: site.id }), null);
+  });
+
+  it('erases the samples of an erased site', async () => {
+    const { site } = await createAccountPendingDeletion();
+    await storeSamples(context, { siteId: site.id, samples: [buildSample(clock.now())] });
+
+    await runErasureAfter(14 * DAY_MS);
+
+    assert.deepEqual((await context.pool.query('TABLE telemetry_samples')).rows, []);
   });
 
   it('keeps a site that has another member', async () => {

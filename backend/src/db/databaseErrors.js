@@ -15,8 +15,10 @@ const CONNECTION_MESSAGE_PATTERN =
 // A NUL character in text or JSON, and numbers or instants that JSON Schema admits but SQL does not.
 const UNSTORABLE_VALUE_SQLSTATES = ['22021', '22P05', '22003', '22007', '22008', '22009'];
 
-export function isDatabaseUnavailable({ code, message }) {
+export function isDatabaseUnavailable({ code, message, severity }) {
   return (
+    // The server refused or ended the session.
+    severity === 'FATAL' ||
     SOCKET_ERROR_CODES.includes(code) ||
     UNAVAILABLE_SQLSTATE_PATTERN.test(code) ||
     CONNECTION_MESSAGE_PATTERN.test(message)

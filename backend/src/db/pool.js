@@ -16,6 +16,8 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: 5 * SECOND_MS,
+    // Frees a connection whose server disappeared without a TCP reset.
+    query_timeout: 60 * SECOND_MS,
     types,
   });
   // An 'error' event without a listener ends the process. The pool discards the broken client by

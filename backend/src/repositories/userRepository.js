@@ -65,7 +65,7 @@ export async function cancelDeletion(db, { userId }) {
   return rows[0];
 }
 
-/** Deletes the users that are due, and the sites that only they could access. Returns their ids. */
+/** Deletes the users that are due, and the sites that only they could access. */
 export async function deleteDueUsers(db, { nowMs }) {
   const { rows } = await db.query(
     `WITH deleted_users AS (
@@ -77,9 +77,10 @@ export async function deleteDueUsers(db, { nowMs }) {
            SELECT FROM site_members
            WHERE site_id = sites.id AND user_id NOT IN (TABLE deleted_users)
          )
+       RETURNING id
      )
-     SELECT id FROM deleted_users`,
+     SELECT ARRAY(TABLE deleted_users) AS "userIds", ARRAY(TABLE deleted_sites) AS "siteIds"`,
     [new Date(nowMs)],
   );
-  return rows.map(row => row.id);
+  return rows[0];
 }

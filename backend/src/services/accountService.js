@@ -1,6 +1,8 @@
 import { ACCOUNT_DELETION_PERIOD_DAYS } from '@komora/domain/account';
 import { DAY_MS } from '@komora/domain/time';
+import { withTransaction } from '../db/transaction.js';
 import { createNotFoundError, RequestError } from '../errors.js';
+import { deleteSiteHistory } from '../repositories/sampleRepository.js';
 import * as userRepository from '../repositories/userRepository.js';
 import { confirmPassword, hashNewPassword } from './passwordService.js';
 
@@ -55,6 +57,11 @@ export function cancelDeletion({ pool }, { userId }) {
 }
 
 export async function eraseDueAccounts({ pool, clock, logger }) {
-  const userIds = await userRepository.deleteDueUsers(pool, { nowMs: clock.now() });
-  userIds.forEach(userId => logger.info({ userId }, 'Account erased'));
+  const erasedUserIds = await withTransaction(pool, async db => {
+    const { userIds, siteIds } = await userRepository.deleteDueUsers(db, { nowMs: clock.now() });
+    // The partitioned history tables have no foreign key to cascade through.
+    await deleteSiteHistory(db, { siteIds });
+    return userIds;
+  });
+  erasedUserIds.forEach(userId => logger.info({ userId }, 'Account erased'));
 }

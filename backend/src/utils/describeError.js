@@ -1,12 +1,10 @@
 import { isDatabaseUnavailable } from '../db/databaseErrors.js';
 
 const UNDEFINED_TABLE_SQLSTATE = '42P01';
-// Invalid authorization, invalid password, unknown database.
-const REFUSED_CONNECTION_SQLSTATES = ['28000', '28P01', '3D000'];
 
 /** Describes a fatal error in one line for the terminal. */
 export function describeError(error) {
-  if (isDatabaseUnavailable(error) || REFUSED_CONNECTION_SQLSTATES.includes(error.code)) {
+  if (isDatabaseUnavailable(error)) {
     return `cannot connect to the database at DATABASE_URL: ${error.message || error.code}`;
   }
   if (error.code === UNDEFINED_TABLE_SQLSTATE) {
