@@ -1,0 +1,20 @@
+# One image for the API, the worker and the admin command. Build it from the repository root.
+FROM node:20-bookworm-slim
+
+ENV NODE_ENV=production
+WORKDIR /app
+
+COPY package.json package-lock.json .npmrc ./
+COPY domain/package.json domain/
+COPY backend/package.json backend/
+RUN npm ci --workspace backend --workspace domain --omit dev --ignore-scripts \
+  && npm cache clean --force
+
+COPY domain/src domain/src
+COPY database/migrations database/migrations
+COPY backend/openapi.yaml backend/
+COPY backend/openapi backend/openapi
+COPY backend/src backend/src
+
+USER node
+CMD ["node", "backend/src/server.js"]
