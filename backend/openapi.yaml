@@ -107,6 +107,8 @@ paths:
     $ref: './openapi/outages.yaml#/paths/~1sites~1{siteId}~1outage-settings'
   /sites/{siteId}/outage-windows:
     $ref: './openapi/outages.yaml#/paths/~1sites~1{siteId}~1outage-windows'
+  /sites/{siteId}/outage-windows/{windowId}:
+    $ref: './openapi/outages.yaml#/paths/~1sites~1{siteId}~1outage-windows~1{windowId}'
 
   /prices:
     $ref: './openapi/schedule.yaml#/paths/~1prices'

@@ -23,7 +23,7 @@ describe('invalid input', () => {
       () => request.post('/auth/login').send({ login: 'a\0', password: 'b' }),
     ],
     ['malformed JSON', 'body', () => request.post('/auth/login').type('json').send('{"login":')],
-    ['a missing body', 'body', () => request.post('/auth/login').type('json')],
+    ['a missing body', 'login', () => request.post('/auth/login').type('json')],
     ['a number given as text', 'powerKW', () => postCommand({ powerKW: '3' })],
     ['a misspelled field', 'powerKw', () => postCommand({ powerKw: 3 })],
     ['an impossible date', 'expiresAt', () => postCommand({ expiresAt: '2026-02-30T00:00:00Z' })],

@@ -3,6 +3,7 @@ import { createUnauthenticatedError } from '../errors.js';
 import { findCommand } from '../repositories/commandRepository.js';
 import { findGatewayState, getGatewayTopic } from '../repositories/gatewayConfigRepository.js';
 import { waitForResult } from './longPollService.js';
+import { getGatewayOutages } from './siteOutageService.js';
 import { getSite } from './siteService.js';
 
 async function getGatewayState({ pool, clock }, { gatewayKeyId }) {
@@ -29,12 +30,7 @@ async function buildConfig(context, { siteId, version }) {
       temperatureThresholds: site.temperatureThresholds,
     },
     slots: [],
-    outages: {
-      chargeBeforeOutages: site.chargeBeforeOutages,
-      emergencyUntil: null,
-      windows: [],
-      loadProfileKW: null,
-    },
+    outages: await getGatewayOutages(context, { site }),
   };
 }
 
