@@ -102,3 +102,12 @@ export function isAlarmOpen({ acknowledged, severity, source }) {
 export function canAcknowledgeAlarm({ source }, role) {
   return role !== 'viewer' || source === 'soc';
 }
+
+export function isActiveCritical({ severity, clearedAt }) {
+  return severity === 'critical' && !clearedAt;
+}
+
+/** An active critical alarm has to be opened and acknowledged by itself. */
+export function isBulkAcknowledgeable(alarm) {
+  return alarm.canAcknowledge && !alarm.acknowledged && !isActiveCritical(alarm);
+}

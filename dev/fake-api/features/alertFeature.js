@@ -1,4 +1,4 @@
-import { isAlarmOpen } from '@komora/domain/alarmCodes';
+import { isActiveCritical, isAlarmOpen, isBulkAcknowledgeable } from '@komora/domain/alarmCodes';
 import { HOUR_MS, toIsoString } from '@komora/domain/time';
 
 import { buildAlarmHistory } from '../alarmFixtures.js';
@@ -6,10 +6,6 @@ import { detectAlarms, listUserAlarms, raiseAlarm } from '../fakeAlarms.js';
 import { getTelemetry } from '../fakeBattery.js';
 import { createHttpError, listUserSites } from '../guards.js';
 import { getPage } from '../paging.js';
-
-function isActiveCritical(alarm) {
-  return alarm.severity === 'critical' && !alarm.clearedAt;
-}
 
 function filterAlarms(alarms, { source, siteId }) {
   return alarms.filter(
@@ -49,7 +45,7 @@ function addRoutes(router, { state, clock }) {
 
   router.post('/alarm-acknowledgements', ({ user, body }, response) => {
     filterAlarms(listUserAlarms(state, user.id), body)
-      .filter(alarm => alarm.canAcknowledge && alarm.ts <= body.until && !isActiveCritical(alarm))
+      .filter(alarm => isBulkAcknowledgeable(alarm) && alarm.ts <= body.until)
       .forEach(alarm => acknowledgeAlarm(alarm.id, user));
     response.sendStatus(204);
   });

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 const FETCH_INTERVAL_MIN = 30;
-const LAST_RUN_KEY = 'backgroundFetchLastRunMs';
+const LAST_RUN_KEY = 'backgroundFetch:1:lastRunMs';
 
 const FETCH_OPTIONS = {
   minimumFetchInterval: FETCH_INTERVAL_MIN,

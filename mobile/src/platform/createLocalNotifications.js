@@ -9,7 +9,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
+const PERMISSION_REQUESTED_KEY = 'settings:1:notificationPermissionRequested';
 
 // A tap that launches the app is reported both as an event and as the initial notification.
 const DUPLICATE_OPEN_WINDOW_MS = 5000;

@@ -1,4 +1,6 @@
-const HANDLED_IDS_KEY = 'pushHandledAlarmIds';
+import { ApiError } from '../api/ApiError';
+
+const HANDLED_IDS_KEY = 'push:1:handledAlarmIds';
 
 // Inside the client's 10 s request timeout.
 const POLL_WAIT_SECONDS = 8;
@@ -9,10 +11,24 @@ const MAX_RETRY_DELAY_MS = 30_000;
  * The PushGateway over our own backend: a long poll in the foreground, and `fetchPending` for the
  * background fetch. The server repeats a notification until its receipt arrives.
  */
-export function createPushGateway({ api, appState, cacheStorage, localNotifications }) {
+export function createPushGateway({
+  api,
+  appState,
+  cacheStorage,
+  connectivity,
+  crashReporter,
+  localNotifications,
+}) {
   let handleMessage = null;
   let installation = null;
   let polling = null;
+  let hasNetwork = true;
+
+  function reportUnexpectedError(error) {
+    if (!(error instanceof ApiError)) {
+      crashReporter.captureError(error);
+    }
+  }
 
   async function deliverAlarms(alarms) {
     const alarmIds = alarms.map(alarm => alarm.id);
@@ -48,7 +64,8 @@ export function createPushGateway({ api, appState, cacheStorage, localNotificati
           await receiveNotifications({ waitSeconds: POLL_WAIT_SECONDS, signal });
           retryDelayMs = MIN_RETRY_DELAY_MS;
         }
-      } catch {
+      } catch (error) {
+        reportUnexpectedError(error);
         if (!signal.aborted) {
           const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
           retryTimer = setTimeout(() => pollNotifications(nextDelayMs), retryDelayMs);
@@ -66,7 +83,7 @@ export function createPushGateway({ api, appState, cacheStorage, localNotificati
   }
 
   function updatePolling() {
-    if (installation && appState.getState() !== 'background') {
+    if (installation && hasNetwork && appState.getState() !== 'background') {
       polling ??= startPolling();
     } else {
       polling?.stop();
@@ -75,11 +92,15 @@ export function createPushGateway({ api, appState, cacheStorage, localNotificati
   }
 
   appState.subscribe(updatePolling);
+  connectivity.subscribe(isConnected => {
+    hasNetwork = isConnected;
+    updatePolling();
+  });
 
   return {
     /** Call after `onMessage`. Needs no connection: the request is retried with each poll. */
     register(token) {
-      installation = { token, isRegistered: false };
+      installation ??= { token, isRegistered: false };
       updatePolling();
     },
     unregister() {
@@ -92,9 +113,10 @@ export function createPushGateway({ api, appState, cacheStorage, localNotificati
     },
     /** `handler` receives the `data` of the tapped notification. */
     onOpen: localNotifications.onOpen,
+    /** Never rejects: after a failure the alarms stay queued for the next attempt. */
     async fetchPending() {
       if (installation && !polling) {
-        await receiveNotifications({ waitSeconds: 0 });
+        await receiveNotifications({ waitSeconds: 0 }).catch(reportUnexpectedError);
       }
     },
   };

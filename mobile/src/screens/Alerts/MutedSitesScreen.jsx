@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/common/Banner';
+import EmptyState from '../../components/common/EmptyState';
+import RowGroup from '../../components/common/RowGroup';
+import SearchField from '../../components/common/SearchField';
+import ToggleRow from '../../components/common/ToggleRow';
+import Typography from '../../components/common/Typography';
+import StackScreen from '../../components/layout/StackScreen';
+import useConnection from '../../hooks/useConnection';
+import usePreferences from '../../hooks/usePreferences';
+import useSites from '../../hooks/useSites';
+import { matchesQuery } from '../../utils/text';
+
+const SEARCH_MIN_SITE_COUNT = 7;
+
+export default function MutedSitesScreen() {
+  const { t } = useTranslation();
+  const { isConnected } = useConnection();
+  const { sites } = useSites();
+  const { prefs, updatePrefs } = usePreferences();
+  const [query, setQuery] = useState('');
+  const matchingSites = sites.filter(site => matchesQuery(site.name, query));
+
+  function renderSite({ id, name }) {
+    const isMuted = prefs.mutedSiteIds.includes(id);
+    const otherIds = prefs.mutedSiteIds.filter(siteId => siteId !== id);
+    return (
+      <ToggleRow
+        key={id}
+        icon={isMuted ? 'bell-off' : 'home-battery'}
+        tone={isMuted ? 'muted' : 'primary'}
+        title={name}
+        subtitle={isMuted ? t('alerts.settings.muted') : undefined}
+        value={!isMuted}
+        disabled={!isConnected}
+        onChange={isEnabled =>
+          updatePrefs({ mutedSiteIds: isEnabled ? otherIds : [...otherIds, id] })
+        }
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={t('alerts.settings.sites')}>
+      {!isConnected && <Banner icon="cloud-off-outline" title={t('common.connectToControl')} />}
+      <Typography color="muted">{t('alerts.settings.muteNote')}</Typography>
+      {sites.length >= SEARCH_MIN_SITE_COUNT && (
+        <SearchField label={t('sites.search')} value={query} onChange={setQuery} />
+      )}
+      {matchingSites.length > 0 ? (
+        <RowGroup>{matchingSites.map(renderSite)}</RowGroup>
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title={t('sites.noMatch.title')}
+          message={t('sites.noMatch.message')}
+        />
+      )}
+    </StackScreen>
+  );
+}
