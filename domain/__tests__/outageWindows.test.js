@@ -7,6 +7,7 @@ import {
   listWindowsInRange,
   MAX_MARKED_WINDOW_COUNT,
   mergeOutageWindows,
+  omitSwitchoverWindows,
   validateMarkedWindow,
 } from '../src/outageWindows.js';
 import { KYIV_TIME_ZONE, toIsoString } from '../src/time.js';
@@ -48,6 +49,20 @@ describe('listRemainingWindows', () => {
     const windows = [buildWindow('06:00', '09:00'), buildWindow('16:00', '19:30')];
     const [nextWindow] = listRemainingWindows(windows, toKyivMs('13:00'));
     assert.equal(Date.parse(nextWindow.end), toKyivMs('19:30'));
+  });
+});
+
+describe('omitSwitchoverWindows', () => {
+  const planned = buildWindow('16:00', '18:30');
+
+  it('omits a possible half hour that touches a planned window', () => {
+    const switchover = buildWindow('15:30', '16:00', { kind: 'possible' });
+    assert.deepEqual(omitSwitchoverWindows([switchover, planned]), [planned]);
+  });
+
+  it('keeps a longer possible window', () => {
+    const windows = [planned, buildWindow('18:30', '20:00', { kind: 'possible' })];
+    assert.deepEqual(omitSwitchoverWindows(windows), windows);
   });
 });
 

@@ -1,5 +1,4 @@
-import { SWITCHOVER_TOLERANCE_MS } from './outageReserve.js';
-import { listPlannedWindows, listRemainingWindows } from './outageWindows.js';
+import { findCurrentWindow, listPlannedWindows, listRemainingWindows } from './outageWindows.js';
 import { forecastSoc } from './socForecast.js';
 import { DAY_MS, getOverlapMs, MINUTE_MS, toRange } from './time.js';
 
@@ -11,15 +10,8 @@ export const FORECAST_HORIZON_MS = 2 * DAY_MS;
 const TIGHT_SPARE_SHARE = 0.2;
 const SOC_TOLERANCE_PCT = 0.01;
 
-export function canForecast({ telemetry, loadProfileKW }) {
+function canForecast({ telemetry, loadProfileKW }) {
   return telemetry?.socPct != null && telemetry.socMin != null && loadProfileKW != null;
-}
-
-/** Finds the window that explains a grid loss at `instantMs`, allowing for early switching. */
-export function findCurrentWindow(windows, instantMs) {
-  return listRemainingWindows(windows, instantMs).find(
-    window => Date.parse(window.start) - SWITCHOVER_TOLERANCE_MS <= instantMs,
-  );
 }
 
 /** Lists the manual action and the slots that will run, in order of precedence. */

@@ -5,13 +5,11 @@ import {
   toChargedPct,
   toDischargedPct,
 } from './batteryEstimates.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, toRange } from './time.js';
+import { SWITCHOVER_TOLERANCE_MS } from './outageWindows.js';
+import { DAY_MS, HOUR_MS, toRange } from './time.js';
 
 /** The reserve exceeds the expected consumption, since the profile is a mean and outages overrun. */
 export const RESERVE_MARGIN_FACTOR = 1.25;
-
-/** Operators switch groups over up to 30 minutes around the published time. */
-export const SWITCHOVER_TOLERANCE_MS = 30 * MINUTE_MS;
 
 const CHARGE_TIME_MARGIN_FACTOR = 1.2;
 const HOLD_BAND_PCT = 2;

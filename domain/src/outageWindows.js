@@ -5,12 +5,16 @@ import {
   getOverlapMs,
   HOUR_MS,
   KYIV_TIME_ZONE,
+  MINUTE_MS,
   toIsoString,
   toRange,
 } from './time.js';
 
 export const OUTAGE_DATA_STALE_AFTER_MS = 6 * HOUR_MS;
 export const MAX_MARKED_WINDOW_COUNT = 16;
+
+/** Operators switch groups over up to 30 minutes around the published time. */
+export const SWITCHOVER_TOLERANCE_MS = 30 * MINUTE_MS;
 
 /** Returns today's and tomorrow's dates in `timeZone`, the two days that schedules cover. */
 export function listScheduleDates(nowMs, timeZone) {
@@ -49,6 +53,25 @@ export function listRemainingWindows(windows, nowMs) {
 
 export function listPlannedWindows(windows) {
   return windows.filter(window => window.kind === 'planned');
+}
+
+/** Finds the window that explains a grid loss at `instantMs`, allowing for early switching. */
+export function findCurrentWindow(windows, instantMs) {
+  return listRemainingWindows(windows, instantMs).find(
+    window => Date.parse(window.start) - SWITCHOVER_TOLERANCE_MS <= instantMs,
+  );
+}
+
+/** Leaves out the short possible windows with which Mykolaiv marks the switchover of an outage. */
+export function omitSwitchoverWindows(windows) {
+  const plannedWindows = listPlannedWindows(windows);
+  return windows.filter(({ start, end, kind }) => {
+    const isShort = Date.parse(end) - Date.parse(start) <= SWITCHOVER_TOLERANCE_MS;
+    const isAdjacent = plannedWindows.some(
+      planned => planned.start === end || planned.end === start,
+    );
+    return !(kind === 'possible' && isShort && isAdjacent);
+  });
 }
 
 /** Returns the time inside `range` that `windows` cover. */

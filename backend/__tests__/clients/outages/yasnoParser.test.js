@@ -44,6 +44,11 @@ describe('parseYasnoSchedule', () => {
     ]);
   });
 
+  it('reads a midnight that is written in UTC', () => {
+    const day = { ...buildYasnoDay('2027-01-12', [[60, 120]]), date: '2027-01-11T22:00:00Z' };
+    assert.deepEqual(describeWindows(parseDays(day)), ['12 01:00/12 02:00 planned']);
+  });
+
   it('merges an outage across midnight', () => {
     const schedule = parseDays(
       buildYasnoDay('2027-01-12', [[1080, 1440]]),

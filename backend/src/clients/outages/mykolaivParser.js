@@ -1,7 +1,6 @@
-import { getLocalDate, HOUR_MS, KYIV_TIME_ZONE } from '@komora/domain/time';
 import { array, number, object, string } from 'yup';
 import { createFormatError, instantSchema, parseJson, validatePayload } from '../payloads.js';
-import { buildDay, buildSchedule, parseTimeRange } from './scheduleDays.js';
+import { buildDay, buildSchedule, getDateOfMidnight, parseTimeRange } from './scheduleDays.js';
 
 const KIND_BY_ROW_TYPE = {
   OFF: 'planned',
@@ -36,8 +35,7 @@ function findById(catalogue, id, fieldName) {
 }
 
 function parseDate({ from, series }, { queues, timeSeries }) {
-  // `from` is Kyiv midnight; reading the date at noon tolerates a wrong DST offset in it.
-  const date = getLocalDate(Date.parse(from) + 12 * HOUR_MS, KYIV_TIME_ZONE);
+  const date = getDateOfMidnight(from);
   const ranges = series.map(row => {
     const { start, end } = findById(timeSeries, row.time_series_id, 'time_series_id');
     return {

@@ -1,5 +1,12 @@
 import { listScheduleDates, mergeOutageWindows } from '@komora/domain/outageWindows';
-import { addDays, KYIV_TIME_ZONE, toInstantMs, toIsoString } from '@komora/domain/time';
+import {
+  addDays,
+  getLocalDate,
+  HOUR_MS,
+  KYIV_TIME_ZONE,
+  toInstantMs,
+  toIsoString,
+} from '@komora/domain/time';
 import { lazy, object } from 'yup';
 import { createFormatError } from '../payloads.js';
 
@@ -17,6 +24,11 @@ export function buildRecordSchema(valueSchema) {
     const fields = Object.keys(record ?? {}).map(key => [key, valueSchema]);
     return object(Object.fromEntries(fields)).typeError('${path} must be an object').required();
   });
+}
+
+/** Returns the Kyiv date that begins at `midnight`. Reading it at noon tolerates a wrong offset. */
+export function getDateOfMidnight(midnight) {
+  return getLocalDate(Date.parse(midnight) + 12 * HOUR_MS, KYIV_TIME_ZONE);
 }
 
 function parseMinuteOfDay(time) {

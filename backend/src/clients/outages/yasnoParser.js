@@ -1,6 +1,12 @@
 import { array, number, object, string } from 'yup';
-import { createFormatError, parseJson, validatePayload } from '../payloads.js';
-import { buildDay, buildRecordSchema, buildSchedule, MINUTES_PER_DAY } from './scheduleDays.js';
+import { createFormatError, instantSchema, parseJson, validatePayload } from '../payloads.js';
+import {
+  buildDay,
+  buildRecordSchema,
+  buildSchedule,
+  getDateOfMidnight,
+  MINUTES_PER_DAY,
+} from './scheduleDays.js';
 
 const KIND_BY_SLOT_TYPE = { Definite: 'planned', Possible: 'possible', NotPlanned: null };
 
@@ -18,7 +24,7 @@ const slotSchema = object({
   type: string().oneOf(Object.keys(KIND_BY_SLOT_TYPE)).required(),
 });
 const daySchema = object({
-  date: string().required(),
+  date: instantSchema,
   status: string()
     .oneOf(['ScheduleApplies', ...Object.keys(DAY_STATUS_BY_SOURCE_STATUS)])
     .required(),
@@ -32,7 +38,7 @@ const payloadSchema = buildRecordSchema(
 
 function parseDay(group, { date: localMidnight, status, slots }) {
   // Shortly after midnight `today` can still be yesterday, so only `date` identifies the day.
-  const date = localMidnight.slice(0, 10);
+  const date = getDateOfMidnight(localMidnight);
   if (status !== 'ScheduleApplies') {
     return buildDay({ group, date, status: DAY_STATUS_BY_SOURCE_STATUS[status] });
   }
