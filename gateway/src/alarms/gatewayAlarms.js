@@ -1,17 +1,18 @@
+import { ALARM_CODES } from '@komora/domain/alarmCodes';
 import { MINUTE_MS } from '@komora/domain/time';
 
-function createPcsAlarm(code, severity) {
-  return { source: 'pcs', code, severity, params: {} };
+export function createGatewayAlarm(code, severity, params = {}) {
+  return { source: ALARM_CODES[code].source, code, severity, params };
 }
 
 const ALARM_BY_DEVICE_FAULT = {
-  hasConflict: createPcsAlarm('SETTINGS_CONFLICT', 'warning'),
-  isWrongFamily: createPcsAlarm('INVERTER_MISMATCH', 'warning'),
-  isRefusingWrites: createPcsAlarm('INVERTER_WRITE_FAILED', 'critical'),
-  isUnreachable: createPcsAlarm('INVERTER_UNREACHABLE', 'warning'),
+  hasConflict: createGatewayAlarm('SETTINGS_CONFLICT', 'warning'),
+  isWrongFamily: createGatewayAlarm('INVERTER_MISMATCH', 'warning'),
+  isRefusingWrites: createGatewayAlarm('INVERTER_WRITE_FAILED', 'critical'),
+  isUnreachable: createGatewayAlarm('INVERTER_UNREACHABLE', 'warning'),
 };
 
-export const STATE_RESET_ALARM = createPcsAlarm('GATEWAY_STATE_RESET', 'warning');
+export const STATE_RESET_ALARM = createGatewayAlarm('GATEWAY_STATE_RESET', 'warning');
 
 export function listDeviceFaultAlarms(faults) {
   return Object.entries(ALARM_BY_DEVICE_FAULT)
@@ -20,9 +21,7 @@ export function listDeviceFaultAlarms(faults) {
 }
 
 export function listGridAlarms(grid, socPct) {
-  return grid.online === false
-    ? [{ source: 'outage', code: 'GRID_LOST', severity: 'warning', params: { socPct } }]
-    : [];
+  return grid.online === false ? [createGatewayAlarm('GRID_LOST', 'warning', { socPct })] : [];
 }
 
 export function listGridEvents(previousGrid, grid) {
@@ -31,5 +30,5 @@ export function listGridEvents(previousGrid, grid) {
   }
   const durationMs = Math.max(0, grid.changedAtMs - previousGrid.changedAtMs);
   const params = { durationMin: Math.round(durationMs / MINUTE_MS) };
-  return [{ source: 'outage', code: 'GRID_RESTORED', severity: 'info', params }];
+  return [createGatewayAlarm('GRID_RESTORED', 'info', params)];
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@komora/domain/time';
+import { createGatewayAlarm } from './gatewayAlarms.js';
 
 // SOC registers step by at most 1 %, so this much energy without a step means a frozen value.
 const STUCK_SOC_CAPACITY_SHARE = 0.1;
@@ -60,11 +61,11 @@ export function listPlausibilityAlarms(state, reading) {
   if (state.isSocStuck) {
     const energyKWh = Number(Math.abs(state.energySinceSocChangeKWh).toFixed(1));
     const params = { socPct: state.socPct, energyKWh };
-    alarms.push({ source: 'bms', code: 'SOC_STUCK', severity: 'critical', params });
+    alarms.push(createGatewayAlarm('SOC_STUCK', 'critical', params));
   }
   if (state.overloadDurationMs >= OVERLOAD_ALARM_DELAY_MS) {
     const params = { powerKW: Math.abs(reading.powerKW), limitKW: getBmsLimitKW(reading) };
-    alarms.push({ source: 'pcs', code: 'BMS_LIMIT_EXCEEDED', severity: 'critical', params });
+    alarms.push(createGatewayAlarm('BMS_LIMIT_EXCEEDED', 'critical', params));
   }
   return alarms;
 }

@@ -28,7 +28,8 @@ export function observeReading(state, reading, nowMs) {
     ...listTemperatureAlarms(temperature, reading),
     ...listGridAlarms(grid, reading.socPct),
   ];
-  return { grid, temperature, plausibility, debouncedAlarms, readingAlarms };
+  const temperatureConditions = temperature.conditions;
+  return { grid, temperature, temperatureConditions, plausibility, debouncedAlarms, readingAlarms };
 }
 
 /** Builds the input of the control rules. Without a reliable clock, no schedule applies. */
@@ -50,7 +51,7 @@ export function buildSnapshot(state, { reading, nowMs, isClockReliable, controlS
       socMin,
       socMax,
       controlState,
-      temperatureConditions: state.temperature.conditions,
+      temperatureConditions: state.temperatureConditions,
     },
   };
 }

@@ -53,7 +53,7 @@ export function buildSample(state, { reading, nowMs, controlState }) {
     socMax,
     gridChangedAt: toNullableIsoString(state.grid.changedAtMs),
     controlState,
-    temperatureConditions: state.temperature.conditions,
+    temperatureConditions: state.temperatureConditions,
     runningAction: buildRunningAction(state),
   };
 }

@@ -21,6 +21,8 @@ export const INITIAL_STATE = {
   acceptedCommand: null,
   lastCommandId: null,
   grid: INITIAL_GRID_STATE,
+  // Also part of `temperature`, but a block on charging must be saved at once.
+  temperatureConditions: [],
   openEpisodes: [],
   finishedSlotIds: [],
   outbox: { commandResults: [], alarms: [], slotResults: [] },

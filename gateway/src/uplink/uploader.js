@@ -1,7 +1,10 @@
 import { EventEmitter, once } from 'node:events';
+import { waitUnlessAborted } from '../duration.js';
 import { createMutex } from '../mutex.js';
 
 const OUTBOX_BATCH_SIZE = 100;
+// The backend allows 600 requests a minute, and the backlog must leave room for commands.
+const BACKLOG_INTERVAL_MS = 250;
 // Repeating a request that got one of these statuses cannot succeed.
 const REFUSAL_STATUSES = [400, 413, 422];
 
@@ -96,6 +99,9 @@ export function createUploader({ connection, store, sampleBuffer, signal, logger
     await sampleBuffer.consumeOldestSegment(samples =>
       uploadBatch(connection.sendSamples, samples),
     );
+    if (!sampleBuffer.isEmpty()) {
+      await waitUnlessAborted(BACKLOG_INTERVAL_MS, signal);
+    }
   }
 
   /** Moves an unsent live sample to the backlog. */
