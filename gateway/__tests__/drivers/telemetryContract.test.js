@@ -119,10 +119,7 @@ for (const driverName of DRIVER_NAMES) {
     });
 
     it('rejects while the device is unplugged', async t => {
-      const { driver, simulator } = await startSimulatedDevice(t, {
-        driver: driverName,
-        driverOptions: { timeoutMs: 50 },
-      });
+      const { driver, simulator } = await startDevice(t);
       simulator.setLink({ unplugged: true });
       await assert.rejects(driver.readTelemetry(), { code: 'DEVICE_UNREACHABLE' });
     });

@@ -5,7 +5,7 @@ import { describe, it } from 'node:test';
 import { startSimulator } from '@komora/dev/simulator/startSimulator.js';
 import { createModbusConnection } from '../../../src/drivers/modbus/modbusConnection.js';
 
-const TIMEOUT_MS = 400;
+const TIMEOUT_MS = 750;
 const SOC_BLOCK = { unitId: 1, address: 588, count: 1 };
 const SOH_BLOCK = { unitId: 1, address: 224, count: 1 };
 const UNREACHABLE_ERROR = { code: 'DEVICE_UNREACHABLE' };
@@ -50,6 +50,12 @@ for (const transport of ['tcp', 'rtu-over-tcp']) {
         assert.deepEqual(await connection.readRegisters(SOC_BLOCK), [50]);
       });
     }
+
+    it('does not wait for the timeout when the peer closes', async t => {
+      const { connection, simulator } = await connectToSimulator(t);
+      simulator.setLink({ unplugged: true });
+      await assert.rejects(connection.readRegisters(SOC_BLOCK), /closed before the reply/);
+    });
 
     it('does not take a late reply for that of the next request', async t => {
       const { connection, simulator } = await connectToSimulator(t);

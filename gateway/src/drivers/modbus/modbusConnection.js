@@ -3,6 +3,15 @@ import ModbusClient from 'modbus-serial';
 import { DeviceError } from '../DeviceError.js';
 import { TRANSPORTS } from './transports.js';
 
+/** modbus-serial would wait for the timeout even though the port has closed. */
+function rejectOnClose(client, reply) {
+  return new Promise((resolve, reject) => {
+    const handleClose = () => reject(new Error('The connection closed before the reply'));
+    client.once('close', handleClose);
+    reply.then(resolve, reject).finally(() => client.off('close', handleClose));
+  });
+}
+
 /** Returns a connection that opens on demand, reopens after a failure and queues its requests. */
 export function createModbusConnection(options) {
   const { transport, host, port, serialPath, timeoutMs } = options;
@@ -42,7 +51,7 @@ export function createModbusConnection(options) {
     try {
       await ensureOpenClient();
       client.setID(unitId);
-      return await send();
+      return await rejectOnClose(client, send());
     } catch (cause) {
       const message = `${description} on unit ${unitId} at ${endpoint} failed: ${cause.message}`;
       if (cause.modbusCode !== undefined) {
