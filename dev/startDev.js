@@ -12,13 +12,14 @@ import { TEST_LOGINS } from './testLogins.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/komora';
 const STATE_DIRECTORY = fileURLToPath(new URL('../.dev/gateways', import.meta.url));
+const METRO_LOG_PATH = fileURLToPath(new URL('../.dev/metro.log', import.meta.url));
 
 function printSummary({ stack, preview, metro }) {
   const printRow = (label, text) => console.log(`  ${label.padEnd(15)}${text}`);
   console.log('\nKomora is running. Press Ctrl-C to stop.\n');
   printRow('Preview', preview.url);
   printRow('API', stack.apiUrl);
-  printRow('Metro', metro.url);
+  printRow('Metro', `${metro.url} (log in .dev/metro.log)`);
   console.log('\nSimulated inverters\n');
   for (const { site, simulator } of Object.values(stack.sites)) {
     const flags = Object.entries(simulator.deviceOptions).map(
@@ -53,7 +54,7 @@ async function startEverything(env, cleanups) {
   const { apiUrl, scenarioUrl } = stack;
   const preview = await startPreview({ apiUrl, scenarioUrl, port: previewPort });
   cleanups.add(preview.close);
-  const metro = startMetro({ port: metroPort });
+  const metro = startMetro({ port: metroPort, logPath: METRO_LOG_PATH });
   cleanups.add(metro.stop);
   return { stack, preview, metro };
 }
