@@ -1,0 +1,70 @@
+import { getLocalDate, toRange } from '@komora/domain/time';
+import { StyleSheet } from 'react-native';
+import useFormat from '../../hooks/useFormat';
+import useNow from '../../hooks/useNow';
+import useOutageSettings from '../../hooks/useOutageSettings';
+import useSite from '../../hooks/useSite';
+import { COVERAGE_APPEARANCE, WINDOW_ICONS } from '../../utils/outageText';
+import { joinParts } from '../../utils/text';
+import IconButton from '../common/IconButton';
+import ListRow from '../common/ListRow';
+import StatusChip from '../common/StatusChip';
+
+function describeTiming({ t, formatDuration }, { startMs, endMs }, { nowMs, timezone }) {
+  if (startMs <= nowMs) {
+    return t('outages.window.remaining', { duration: formatDuration(endMs - nowMs) });
+  }
+  return getLocalDate(startMs, timezone) === getLocalDate(nowMs, timezone)
+    ? t('outages.window.startsIn', { duration: formatDuration(startMs - nowMs) })
+    : formatDuration(endMs - startMs);
+}
+
+/** A window of the schedule or, if it has an `id`, one that the owner marked and can remove. */
+export default function OutageWindowRow({ window, coverage }) {
+  const format = useFormat();
+  const nowMs = useNow();
+  const { timezone } = useSite();
+  const { canEdit, isConnected, isSaving, removeWindow } = useOutageSettings();
+  const { t, formatDuration, formatTimeRange } = format;
+  const { id, start, end, kind = 'planned' } = window;
+  const range = formatTimeRange(start, end);
+
+  return (
+    <ListRow
+      icon={WINDOW_ICONS[kind]}
+      tone={Date.parse(start) <= nowMs ? 'warning' : 'primary'}
+      title={range}
+      subtitle={joinParts(
+        t(`outages.window.${kind}`),
+        describeTiming(format, toRange(window), { nowMs, timezone }),
+      )}
+      trailing={
+        coverage && (
+          <StatusChip
+            {...COVERAGE_APPEARANCE[coverage.status]}
+            label={t(`outages.coverage.${coverage.status}`, {
+              duration: formatDuration(coverage.shortfallMs),
+            })}
+          />
+        )
+      }
+      accessory={
+        id &&
+        canEdit && (
+          <IconButton
+            icon="trash-can-outline"
+            color="muted"
+            label={t('outages.marking.remove', { range })}
+            disabled={!isConnected || isSaving}
+            onPress={() => removeWindow(id)}
+          />
+        )
+      }
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 0, paddingVertical: 0 },
+});

@@ -1,0 +1,6 @@
+import { regionsResource } from '../store/resources/outageResources';
+import useResource from './useResource';
+
+export default function useRegions() {
+  return useResource(regionsResource);
+}
