@@ -7,8 +7,10 @@ import {
   writeLockSettings,
 } from '../../services/lockSettingsService';
 import { requestTokens, revokeRefreshToken } from '../../services/signInService';
+import { waitForAppState } from '../../utils/waitForAppState';
 import { lockRequested, lockSettingsChanged } from '../slices/lockSlice';
 import { signedIn, signedOut } from '../slices/sessionSlice';
+import { detectBiometrics, saveLockSettings } from './lockStateThunks';
 
 /** Revokes ended sessions on the server. A token stays stored until its request succeeds. */
 export function sendPendingRevocations() {
@@ -29,7 +31,7 @@ export function signOut({ reason } = {}) {
     const tokenRemoval = tokenStore.endSession().catch(crashReporter.captureError);
     dispatch(signedOut({ reason }));
     await tokenRemoval;
-    await dispatch(sendPendingRevocations());
+    dispatch(sendPendingRevocations());
   };
 }
 
@@ -41,10 +43,9 @@ export function signIn({ login, password }) {
       tokenStore.beginSession(await requestTokens(api, { login, password, deviceName }));
       const { id: userId } = await fetchAccount(api);
       const storedSettings = await readLockSettings(secureStorage).catch(() => null);
-      const lockSettings = { ...DEFAULT_LOCK_SETTINGS, ...storedSettings, failureCount: 0 };
-      await writeLockSettings(secureStorage, lockSettings);
+      await dispatch(saveLockSettings({ ...storedSettings, failureCount: 0 }));
+      await dispatch(detectBiometrics());
       await tokenStore.updateSession({ userId });
-      dispatch(lockSettingsChanged(lockSettings));
       dispatch(signedIn({ userId }));
       return null;
     } catch (error) {
@@ -70,15 +71,6 @@ async function readStoredSession({ cacheStorage, secureStorage, tokenStore }) {
   return session && lockSettings ? { userId: session.userId, lockSettings } : null;
 }
 
-function runOnceWhenActive(appState, callback) {
-  const unsubscribe = appState.subscribe(state => {
-    if (state === 'active') {
-      unsubscribe();
-      callback();
-    }
-  });
-}
-
 /** Needs no network. The status stays 'restoring' when storage fails in the background. */
 export function restoreSession() {
   return async (dispatch, _getState, extra) => {
@@ -88,7 +80,7 @@ export function restoreSession() {
     } catch (error) {
       // iOS can launch the app in the background before the first unlock opens the keychain.
       if (extra.appState.getState() !== 'active') {
-        runOnceWhenActive(extra.appState, () => dispatch(restoreSession()));
+        waitForAppState(extra.appState, ['active']).then(() => dispatch(restoreSession()));
         return;
       }
       extra.crashReporter.captureError(error);
@@ -98,6 +90,7 @@ export function restoreSession() {
       dispatch(signOut());
       return;
     }
+    await dispatch(detectBiometrics());
     dispatch(lockSettingsChanged(storedSession.lockSettings));
     dispatch(lockRequested());
     dispatch(signedIn({ userId: storedSession.userId }));
