@@ -1,14 +1,13 @@
 import express from 'express';
 import { middleware as validateAgainstOpenApi } from 'express-openapi-validator';
-import helmet from 'helmet';
 import { OPENAPI_VALIDATOR_OPTIONS } from './config/openApi.js';
 import { authenticateRequest } from './middlewares/authenticateRequest.js';
 import { authorizeRequest } from './middlewares/authorizeRequest.js';
-import { disableCaching } from './middlewares/disableCaching.js';
 import { limitRequestRate } from './middlewares/limitRequestRate.js';
 import { observeRequest } from './middlewares/observeRequest.js';
 import { parseJsonBody } from './middlewares/parseJsonBody.js';
 import { sendError } from './middlewares/sendError.js';
+import { setSecurityHeaders } from './middlewares/setSecurityHeaders.js';
 import { routers } from './routes/routers.js';
 
 export function createApp(context, { validateResponses = false } = {}) {
@@ -19,8 +18,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   app.disable('x-powered-by');
 
   app.use(observeRequest);
-  app.use(helmet());
-  app.use(disableCaching);
+  app.use(setSecurityHeaders);
   app.use(authenticateRequest);
   app.use(limitRequestRate(context.config.requestsPerMinute));
   app.use(parseJsonBody);
