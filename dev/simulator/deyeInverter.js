@@ -53,11 +53,13 @@ function encodeMeasurements({ state, reading, wallClock }) {
 }
 
 /** Returns the behaviour of a Deye hybrid with a Deye battery, for one register `layout`. */
-export function createDeyeInverter(layout, { maxPowerKW }) {
+export function createDeyeInverter(layout, { maxPowerKW, cutoffSocPct }) {
   const addresses = layout.settings;
   const fillSlots = (address, value) => placeValues(address, Array(6).fill(value));
   const settings = {
+    [addresses.maxChargeCurrent]: maxPowerKW * 24,
     [addresses.controlBasis]: 1,
+    [addresses.lowSoc]: cutoffSocPct,
     [addresses.gridChargeCurrent]: 40,
     [addresses.gridChargeEnable]: 1,
     [addresses.workMode]: 2,

@@ -5,7 +5,9 @@ import { placeValues } from './registerEncoding.js';
 export const THREE_PHASE_LAYOUT = {
   deviceType: 0x0500,
   settings: {
+    maxChargeCurrent: 108,
     controlBasis: 111,
+    lowSoc: 117,
     gridChargeCurrent: 128,
     gridChargeEnable: 130,
     workMode: 142,
@@ -36,7 +38,9 @@ export const THREE_PHASE_LAYOUT = {
 export const SINGLE_PHASE_LAYOUT = {
   deviceType: 0x0300,
   settings: {
+    maxChargeCurrent: 210,
     controlBasis: 213,
+    lowSoc: 219,
     gridChargeCurrent: 230,
     gridChargeEnable: 232,
     workMode: 244,

@@ -7,6 +7,9 @@ async function printReading(deviceOptions) {
     const reading = await driver.readTelemetry();
     const telemetry = { ts: new Date().toISOString(), online: true, ...reading };
     console.log(JSON.stringify(telemetry, null, 2));
+    if (reading.socPct === null) {
+      console.error('warning: the device reports no socPct; the check command names the cause');
+    }
   } finally {
     await driver.close();
   }

@@ -128,6 +128,33 @@ describe("the owner's Deye settings", () => {
     assert.equal(simulator.getRegister(142), 2);
   });
 
+  it('bound the slot SOC by the low battery SOC', async t => {
+    const { applyTarget, simulator } = await startSimulatedDevice(t);
+    simulator.setRegister(117, 28);
+    await applyTarget(buildDriverTarget('selfConsumption'));
+    assert.equal(simulator.getRegister(166), 28);
+  });
+
+  it('bound the grid charge current by the maximum charge current', async t => {
+    const { applyTarget, simulator } = await startSimulatedDevice(t);
+    simulator.setRegister(108, 25);
+    await applyTarget(CHARGE);
+    assert.equal(simulator.getRegister(128), 25);
+  });
+
+  for (const [driver, protectedAddresses] of [
+    ['deye-three-phase', [80, 108, 109, 115, 143]],
+    ['deye-single-phase', [43, 210, 211, 217, 245]],
+  ]) {
+    it(`for switch, current limits, cut-off and export limit are not writable on ${driver}`, async t => {
+      const { registers } = await (await startSimulatedDevice(t, { driver })).driver.readSettings();
+      assert.deepEqual(
+        protectedAddresses.filter(address => address in registers),
+        [],
+      );
+    });
+  }
+
   it('let solar power charge the battery during idle', async t => {
     const device = await startSimulatedDevice(t, { state: { solarPowerKW: 3 } });
     await device.applyTarget(buildDriverTarget('idle'));

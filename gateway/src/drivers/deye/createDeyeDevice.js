@@ -1,5 +1,5 @@
 import { decodeSigned, decodeText, formatHex, toBytes } from '../modbus/decoding.js';
-import { readAvailableBlocks } from '../modbus/registerBlocks.js';
+import { getEnclosingBlock, readAvailableBlocks, readBlock } from '../modbus/registerBlocks.js';
 import { createRegisterWriter } from '../registerWriter.js';
 import { createDeyePlanner } from './deyePlanner.js';
 import { listSettingAddresses, splitIntoSafeStages } from './deyeSettings.js';
@@ -64,13 +64,24 @@ export function createDeyeDevice(map, options) {
     return decodeDeyeTelemetry(registers, map, { temperatureOffset, rawCellTemperatures });
   }
 
+  async function readBatterySettings() {
+    const addresses = map.batterySettings;
+    const block = getEnclosingBlock(Object.values(addresses));
+    const registers = await readBlock(connection, { unitId, ...block });
+    return {
+      maxChargeCurrentA: registers[addresses.maxChargeCurrent],
+      controlBasis: registers[addresses.controlBasis],
+      lowSocPct: registers[addresses.lowSoc],
+    };
+  }
+
   async function listConfigurationErrors() {
-    const [basis] = await readValues(map.batteryControlBasis, 1);
-    return basis === SOC_CONTROL_BASIS
+    const { controlBasis } = await readBatterySettings();
+    return controlBasis === SOC_CONTROL_BASIS
       ? []
       : [
-          `Battery control (register ${map.batteryControlBasis}) is ${basis}, so the inverter ` +
-            'ignores SOC limits. Set its battery mode to lithium or battery %.',
+          `Battery control (register ${map.batterySettings.controlBasis}) is ${controlBasis}, ` +
+            'so the inverter ignores SOC limits. Set its battery mode to lithium or battery %.',
         ];
   }
 
@@ -92,14 +103,18 @@ export function createDeyeDevice(map, options) {
     };
   }
 
-  const getRatedPowerKW = async () => (identity ?? (await identifyDevice())).ratedPowerKW;
+  async function readDeviceLimits() {
+    const { ratedPowerKW } = identity ?? (await identifyDevice());
+    return { ratedPowerKW, ...(await readBatterySettings()) };
+  }
+
   const allowedAddresses = listSettingAddresses(map);
   return {
     identifyDevice,
     readTelemetry,
     readDiagnostics,
     listConfigurationErrors,
-    planTarget: createDeyePlanner({ map, readDeviceTimeMs, getRatedPowerKW }),
+    planTarget: createDeyePlanner({ map, readDeviceTimeMs, readDeviceLimits }),
     splitIntoStages: writes => splitIntoSafeStages(writes, map),
     settingsWriter: createRegisterWriter({ connection, unitId, allowedAddresses, writeGapMs }),
   };

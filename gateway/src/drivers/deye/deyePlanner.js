@@ -8,7 +8,7 @@ const MAX_BATTERY_VOLTAGE_V = 58.4;
  * Returns `planTarget`. It remembers the values that it derives from the clock and the voltage, so
  * that an unchanged target gives unchanged settings.
  */
-export function createDeyePlanner({ map, readDeviceTimeMs, getRatedPowerKW }) {
+export function createDeyePlanner({ map, readDeviceTimeMs, readDeviceLimits }) {
   let window = null;
   let charge = null;
 
@@ -27,13 +27,15 @@ export function createDeyePlanner({ map, readDeviceTimeMs, getRatedPowerKW }) {
     if (action !== 'charge') {
       charge = null;
     } else if (charge?.powerKW !== powerKW) {
-      charge = { powerKW, currentA: Math.max(1, Math.floor((powerKW * 1000) / voltageV)) };
+      charge = { powerKW, currentA: Math.floor((powerKW * 1000) / voltageV) };
     }
   }
 
   return async function planTarget(target, context) {
     const { reading, site, savedSettings, currentSettings, nowMs } = context;
-    const maxPowerKW = Math.min(site.maxPowerKW, (await getRatedPowerKW()) ?? Infinity);
+    // The inverter may clamp a value outside these limits, which would fail the read-back.
+    const { ratedPowerKW, maxChargeCurrentA, lowSocPct } = await readDeviceLimits();
+    const maxPowerKW = Math.min(site.maxPowerKW, ratedPowerKW ?? Infinity);
     const voltageV = reading?.voltageV ?? MAX_BATTERY_VOLTAGE_V;
     await updateWindow(target, nowMs);
     updateCharge(target.action, Math.min(target.powerKW, maxPowerKW), voltageV);
@@ -43,7 +45,8 @@ export function createDeyePlanner({ map, readDeviceTimeMs, getRatedPowerKW }) {
       maxPowerKW,
       currentSettings,
       savedRegisters: savedSettings.registers,
-      chargeCurrentA: charge?.currentA,
+      lowSocPct,
+      chargeCurrentA: charge && Math.max(1, Math.min(charge.currentA, maxChargeCurrentA)),
       isExporting: target.action === 'discharge' && site.exportAllowed,
     });
     return { settings };

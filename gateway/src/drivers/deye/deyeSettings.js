@@ -30,7 +30,7 @@ function getActionSlot({ action, powerKW, socMin, socMax }, { maxPowerKW, export
   }
 }
 
-function planSlots(target, { map, window, currentSettings, maxPowerKW, isExporting }) {
+function planSlots(target, { map, window, currentSettings, maxPowerKW, lowSocPct, isExporting }) {
   const { slotStart, slotPower, slotSoc, slotFlags } = map.settings;
   const slotOptions = { maxPowerKW, exportFlag: isExporting ? map.slotExportFlag : 0 };
   // What the inverter does after the window if the gateway has died. Charge and discharge end in
@@ -48,7 +48,10 @@ function planSlots(target, { map, window, currentSettings, maxPowerKW, isExporti
     return [
       ...(layout ? [{ address: slotStart + index, value: layout[index].startHhmm }] : []),
       { address: slotPower + index, value: Math.round(slot.powerKW * 1000) },
-      { address: slotSoc + index, value: generatorSoc | Math.round(slot.socPct) },
+      {
+        address: slotSoc + index,
+        value: generatorSoc | Math.max(Math.round(slot.socPct), lowSocPct),
+      },
       { address: slotFlags + index, value: otherFlags | slot.flags },
     ];
   }).flat();

@@ -1,5 +1,6 @@
 // Zero-based holding register addresses of Deye and Sunsynk low-voltage hybrids. The two families
 // use the same addresses for different things. A `slot…` address is the first of six registers.
+// Only the addresses under `settings` are ever written.
 
 export const DEVICE_TYPE_ADDRESS = 0;
 export const SERIAL_NUMBER_BLOCK = { address: 3, count: 5 };
@@ -46,7 +47,7 @@ export const THREE_PHASE_MAP = {
     generatorPortMode: 133,
   },
   isGridRelayClosed: value => (value & (1 << 2)) !== 0,
-  batteryControlBasis: 111,
+  batterySettings: { maxChargeCurrent: 108, controlBasis: 111, lowSoc: 117 },
   settings: {
     gridChargeCurrent: 128,
     gridChargeEnable: 130,
@@ -98,7 +99,7 @@ export const SINGLE_PHASE_MAP = {
     generatorPortMode: 235,
   },
   isGridRelayClosed: value => value === 1,
-  batteryControlBasis: 213,
+  batterySettings: { maxChargeCurrent: 210, controlBasis: 213, lowSoc: 219 },
   settings: {
     gridChargeCurrent: 230,
     gridChargeEnable: 232,

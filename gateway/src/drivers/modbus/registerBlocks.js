@@ -25,18 +25,21 @@ export async function readBlock(connection, block) {
  */
 export async function readAvailableBlocks(connection, blocks) {
   const registers = {};
+  const pendingBlocks = [...blocks];
   let firstError;
   let linkFailureCount = 0;
-  for (const block of blocks) {
+  while (pendingBlocks.length > 0 && linkFailureCount < MAX_CONSECUTIVE_LINK_FAILURES) {
+    const { isRetry, ...block } = pendingBlocks.shift();
     try {
       Object.assign(registers, await readBlock(connection, block));
       linkFailureCount = 0;
     } catch (error) {
       firstError ??= error;
       linkFailureCount = isModbusException(error) ? 0 : linkFailureCount + 1;
-    }
-    if (linkFailureCount === MAX_CONSECUTIVE_LINK_FAILURES) {
-      break;
+      // Noise on RS485 corrupts single frames, and a null reading would suspend a running action.
+      if (linkFailureCount > 0 && !isRetry) {
+        pendingBlocks.push({ ...block, isRetry: true });
+      }
     }
   }
   if (Object.keys(registers).length === 0) {
