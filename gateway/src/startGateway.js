@@ -64,6 +64,8 @@ export async function startGateway({
     async onCommand(command) {
       await runCycle(command);
       await uploader.flushCurrentData();
+      // The command's own sample was read before the write; this one shows the battery's response.
+      await runCycle();
     },
   });
 
