@@ -1,10 +1,21 @@
 import { MINUTE_MS } from '@komora/domain/time';
+import { array, object, string } from 'yup';
 import {
   ALARM_GUIDES,
   CRITICAL_ICON,
   SEVERITY_TONES,
   UNKNOWN_ALARM_GUIDE,
 } from '../config/alarmGuides';
+
+const instant = string().datetime({ allowOffset: true });
+
+// The server stores a gateway's params unchecked, and the time formatters throw on a non-instant.
+const timeParamsSchema = object({
+  start: instant,
+  end: instant,
+  lastSeenAt: instant,
+  windows: array(object({ start: instant.required(), end: instant.required() })),
+});
 
 /** Returns the suffix of the text variant that fits `params`, for i18next's `context`. */
 function getTextContext(params) {
@@ -33,7 +44,7 @@ function formatParams(params, format) {
     duration: format.formatDuration(Math.max(1, params.durationMin) * MINUTE_MS),
     lastSeen: params.lastSeenAt && format.formatTimestamp(params.lastSeenAt),
     date: params.date && format.formatDate(params.date),
-    period: params.start && formatTimeRange(params.start, params.end),
+    period: params.start && params.end && formatTimeRange(params.start, params.end),
     windows: params.windows?.map(({ start, end }) => formatTimeRange(start, end)).join(', '),
     reason:
       params.action && t([`schedule.slotReasons.${params.reason}`, 'schedule.slotReasons.UNKNOWN']),
@@ -53,7 +64,10 @@ export function describeAlarm({ code, source, severity, params }, format) {
   const { t } = format;
   const { icon, steps } = ALARM_GUIDES[code] ?? UNKNOWN_ALARM_GUIDE;
   const keyPrefix = ALARM_GUIDES[code] ? `alarmCodes.${code}` : `alarmCodes.unknown.${source}`;
-  const values = ALARM_GUIDES[code] ? formatParams(params, format) : {};
+  const values = formatParams(
+    timeParamsSchema.isValidSync(params, { strict: true }) ? params : {},
+    format,
+  );
   return {
     icon: severity === 'critical' ? CRITICAL_ICON : icon,
     tone: SEVERITY_TONES[severity],

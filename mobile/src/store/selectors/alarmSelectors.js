@@ -4,6 +4,7 @@ import { createFormat } from '../../utils/createFormat';
 import { alarmPageResource, alarmSummaryResource } from '../resources/alarmResources';
 import { selectIsForeground } from '../slices/connectionSlice';
 import { selectLanguage } from '../slices/languageSlice';
+import { selectIsCovered } from '../slices/lockSlice';
 import { selectTodayDate } from './formatSelectors';
 
 /** Every argument of `alarmPageResource`. */
@@ -37,9 +38,9 @@ export function selectListedAlarm(state, alarmId) {
   ].find(alarm => alarm.id === alarmId);
 }
 
-/** Returns the tapped notification's data once the app is visible and unlocked, else null. */
+/** Withholds a tapped notification until the lock is decided: locking discards the navigator. */
 export function selectReadyOpenRequest(state) {
-  return selectIsForeground(state) && !state.lock.isLocked ? state.alerts.openRequest : null;
+  return selectIsForeground(state) && !selectIsCovered(state) ? state.alerts.openRequest : null;
 }
 
 /** Returns `timezone => format`. An alarm is shown in its own site's time zone. */
