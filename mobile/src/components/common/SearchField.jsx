@@ -4,7 +4,7 @@ import { Searchbar } from 'react-native-paper';
 import { RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
 
-export default function SearchField({ label, value, onChange }) {
+export default function SearchField({ label, value, onChange, ...inputProps }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -19,6 +19,7 @@ export default function SearchField({ label, value, onChange }) {
       onChangeText={onChange}
       inputStyle={[styles.input, { color: colors.text }]}
       style={[styles.field, { backgroundColor: colors.tint }]}
+      {...inputProps}
     />
   );
 }
