@@ -37,6 +37,15 @@ describe('admin pin', { concurrency: true }, () => {
     });
   }
 
+  it('reads standard input for "-"', async () => {
+    const { stdout } = await runScript('cli/admin.js', {
+      scriptArguments: ['pin', '-'],
+      input: leaf.cert,
+    });
+
+    assert.equal(stdout, `${expectedPin}\n`);
+  });
+
   it('names a file of another format', async () => {
     assert.match((await runPinCommand('notes.txt', 'text')).stderr, /notes.txt is not a PEM/);
   });

@@ -1,5 +1,6 @@
 import { createPublicKey, hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 
 function parsePublicKey(pem, filePath) {
   try {
@@ -11,7 +12,8 @@ function parsePublicKey(pem, filePath) {
 }
 
 async function printPin(filePath) {
-  const publicKey = parsePublicKey(await readFile(filePath), filePath);
+  const pem = await (filePath === '-' ? buffer(process.stdin) : readFile(filePath));
+  const publicKey = parsePublicKey(pem, filePath);
   console.log(hash('sha256', publicKey.export({ type: 'spki', format: 'der' }), 'base64'));
 }
 
@@ -19,6 +21,6 @@ export function addPinCommand(program) {
   program
     .command('pin')
     .description('print the TLS pin (base64 SHA-256 of the public key); needs no database')
-    .argument('<file>', 'PEM certificate, chain (its first certificate), public key or private key')
+    .argument('<file>', 'PEM certificate, chain, public key or private key; - for standard input')
     .action(printPin);
 }
