@@ -11,7 +11,7 @@ export async function composeSheet(browser, captures, { pixelRatio }) {
       `<figure><figcaption>${name}</figcaption><img width="${width}" src="data:image/png;base64,${image.toString('base64')}"></figure>`,
   );
   const page = await browser.newPage({ deviceScaleFactor: pixelRatio });
-  await page.setContent(`<style>${SHEET_STYLE}</style>${figures.join('')}`);
+  await page.setContent(`<!doctype html><style>${SHEET_STYLE}</style>${figures.join('')}`);
   const sheet = await page.locator('body').screenshot();
   await page.close();
   return sheet;
