@@ -48,6 +48,12 @@ export function listOverlappingSlots(slot, slots, origin) {
   );
 }
 
+/** Returns `fields` as a planned user slot. An idle slot has no power. */
+export function toUserSlot(fields) {
+  const powerKW = fields.action === 'idle' ? 0 : fields.powerKW;
+  return { ...fields, powerKW, origin: 'user', status: 'planned', planReason: null };
+}
+
 export function validateScheduleMode(mode) {
   return mode === 'arbitrage' ? null : { code: 'ARBITRAGE_REQUIRED', params: {} };
 }

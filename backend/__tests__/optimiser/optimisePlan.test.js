@@ -38,7 +38,7 @@ function describeSlots({ slots }) {
 }
 
 function listReasonCodes({ slots }) {
-  return slots.map(slot => slot.reason.code);
+  return slots.map(slot => slot.planReason.code);
 }
 
 describe('optimisePlan: prices', () => {
@@ -153,9 +153,17 @@ describe('optimisePlan: outages', () => {
     assert.deepEqual(describeSlots(plan), ['charge 01:00-02:00']);
   });
 
+  it('has the reserve ready before the gateway would charge for it', async () => {
+    const plan = await planHours([4.2, 4.1, 4.2, 4, 4, 4], {
+      outages,
+      site: { chargeBeforeOutages: true },
+    });
+    assert.deepEqual(describeSlots(plan), ['charge 01:00-02:00']);
+  });
+
   it('names the outage as the reason for that charge', async () => {
     const { slots } = await planHours([4, 4, 4, 4, 4, 4], { outages });
-    assert.deepEqual(slots[0].reason, {
+    assert.deepEqual(slots[0].planReason, {
       code: 'OUTAGE_RESERVE',
       params: { outageStart: outages.windows[0].start, priceUahPerKWh: 4 },
     });

@@ -2,12 +2,12 @@ import { calculateEnergyKWh, toChargedPct, toDischargedPct } from '@komora/domai
 import { listOutageReserves } from '@komora/domain/outageReserve';
 import { getPriceRange } from '@komora/domain/prices';
 import { calculateSaving } from '@komora/domain/saving';
-import { forecastSlots, getForecastSocPct } from '@komora/domain/slotForecast';
 import { ceilToQuarterHour } from '@komora/domain/slots';
 import { HOUR_MS, MINUTE_MS, toIsoString, toRange } from '@komora/domain/time';
 
 import { solveDispatch } from './dispatch.js';
 import { listPeriods } from './periods.js';
+import { forecastSocAt, forecastSocCurve } from './planForecast.js';
 import { mergeIntoSlots } from './slotMerging.js';
 import { explainSlot } from './slotReasons.js';
 
@@ -39,16 +39,11 @@ function addUnscheduledOutage(outages, { telemetry, nowMs }) {
   return { ...outages, windows: [{ start: toIsoString(nowMs), end }, ...outages.windows] };
 }
 
-function forecastPlan(scenario, plannedSlots) {
-  const slots = plannedSlots.map(slot => ({ ...slot, origin: 'optimiser', status: 'planned' }));
-  return forecastSlots({ ...scenario, slots: [...scenario.slots, ...slots] });
-}
-
 function solvePeriods(scenario) {
   const { telemetry, range } = scenario;
   // The programme cannot represent the solar surplus above socMax, so it plans without it.
   const socPct = Math.min(telemetry.socPct, telemetry.socMax);
-  const baseline = forecastSlots({ ...scenario, telemetry: { ...telemetry, socPct } });
+  const baseline = { ...scenario, telemetry: { ...telemetry, socPct } };
   const allPeriods = listPeriods(scenario, getPlanStartMs(range.startMs));
   const firstIndex = allPeriods.findIndex(period => period.isTradable);
   if (firstIndex === -1) {
@@ -56,8 +51,8 @@ function solvePeriods(scenario) {
   }
   const periods = allPeriods.slice(firstIndex);
   return solveDispatch(periods, {
-    initialSocPct: getForecastSocPct(baseline, periods[0].startMs),
-    finalSocPct: Math.min(socPct, getForecastSocPct(baseline, range.endMs)),
+    initialSocPct: forecastSocAt(baseline, [], periods[0].startMs),
+    finalSocPct: Math.min(socPct, forecastSocAt(baseline, [], range.endMs)),
     scenario,
   });
 }
@@ -67,7 +62,7 @@ function roundSlots(mergedSlots, scenario) {
   const { socMin, socMax } = scenario.telemetry;
   const slots = [];
   for (const { action, powerKW: solvedPowerKW, ...range } of mergedSlots) {
-    const socPct = getForecastSocPct(forecastPlan(scenario, slots), range.startMs);
+    const socPct = forecastSocAt(scenario, slots, range.startMs);
     const toSocChangePct = action === 'charge' ? toChargedPct : toDischargedPct;
     const pctPerKW = toSocChangePct(calculateEnergyKWh(range, 1), scenario);
     const headroomPct = action === 'charge' ? socMax - socPct : socPct - socMin;
@@ -82,29 +77,17 @@ function roundSlots(mergedSlots, scenario) {
   return slots;
 }
 
-function listReserveShortfalls(reserves, forecast) {
-  const [{ startMs: nowMs }] = forecast;
+function listReserveShortfalls(scenario, slots) {
+  const { reserves, range } = scenario;
   return reserves
-    .filter(({ startMs }) => nowMs < startMs && startMs <= forecast.at(-1).endMs)
+    .filter(({ startMs }) => range.startMs < startMs && startMs <= range.endMs)
     .map(({ startMs, endMs, targetSocPct }) => ({
       start: toIsoString(startMs),
       end: toIsoString(endMs),
       targetSocPct,
-      socPct: Math.round(getForecastSocPct(forecast, startMs)),
+      socPct: Math.round(forecastSocAt(scenario, slots, startMs)),
     }))
     .filter(({ socPct, targetSocPct }) => targetSocPct - socPct > MIN_SLOT_SOC_CHANGE_PCT);
-}
-
-function toSocCurve(forecast) {
-  const toPoint = (instantMs, socPct) => ({
-    ts: toIsoString(instantMs),
-    socPct: Number(socPct.toFixed(1)),
-  });
-  const [{ startMs, startSocPct }] = forecast;
-  return [
-    toPoint(startMs, startSocPct),
-    ...forecast.map(step => toPoint(step.endMs, step.endSocPct)),
-  ];
 }
 
 /**
@@ -117,19 +100,19 @@ function toSocCurve(forecast) {
 export async function optimisePlan(inputs) {
   const { site, telemetry, prices, nowMs } = inputs;
   const outages = addUnscheduledOutage(inputs.outages, inputs);
-  const scenario = { ...inputs, outages, range: { startMs: nowMs, endMs: getPlanEndMs(prices) } };
+  const scenario = {
+    ...inputs,
+    outages,
+    reserves: listOutageReserves(outages, { site, telemetry, nowMs }),
+    range: { startMs: nowMs, endMs: getPlanEndMs(prices) },
+  };
 
   const slots = roundSlots(mergeIntoSlots(await solvePeriods(scenario)), scenario);
 
-  const forecast = forecastPlan(scenario, slots);
-  const reserves = listOutageReserves(outages, { site, telemetry, nowMs });
   return {
-    slots: slots.map(slot => ({
-      ...slot,
-      reason: explainSlot(slot, { slots, forecast, reserves, scenario }),
-    })),
+    slots: slots.map(slot => ({ ...slot, planReason: explainSlot(slot, slots, scenario) })),
     savingUah: calculateSaving(slots, prices),
-    socCurve: toSocCurve(forecast),
-    reserveShortfalls: listReserveShortfalls(reserves, forecast),
+    socCurve: forecastSocCurve(scenario, slots),
+    reserveShortfalls: listReserveShortfalls(scenario, slots),
   };
 }

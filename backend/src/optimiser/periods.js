@@ -1,13 +1,10 @@
-import { calculateEnergyKWh, toChargedPct, toDischargedPct } from '@komora/domain/batteryEstimates';
-import {
-  SWITCHOVER_TOLERANCE_MS,
-  findActiveReserve,
-  listOutageReserves,
-} from '@komora/domain/outageReserve';
+import { findActiveReserve } from '@komora/domain/outageReserve';
+import { SWITCHOVER_TOLERANCE_MS } from '@komora/domain/outageWindows';
 import { findPriceAt, toUahPerKWh } from '@komora/domain/prices';
-import { listForecastSteps } from '@komora/domain/slotForecast';
 import { MAX_SLOT_DURATION_MS, MIN_SLOT_DURATION_MS, QUARTER_HOUR_MS } from '@komora/domain/slots';
 import { HOUR_MS } from '@komora/domain/time';
+
+import { listSteps } from './steps.js';
 
 const NO_POWER_KW = { charge: 0, discharge: 0 };
 
@@ -28,38 +25,19 @@ export function groupConsecutive(items, canJoin) {
   return runs;
 }
 
-/** Adds `isUnavailable`, true in an outage and while the gateway recharges what it consumed. */
-function markUnavailableSteps(steps, battery) {
-  let deficitPct = 0;
-  return steps.map(step => {
-    const isUnavailable = Boolean(step.outageWindow) || (deficitPct > 0 && !step.slot);
-    if (step.outageWindow) {
-      const drainPct = toDischargedPct(calculateEnergyKWh(step, step.loadKW), battery);
-      deficitPct = Math.min(battery.telemetry.socMax, deficitPct + drainPct);
-    } else if (isUnavailable) {
-      const gainPct = toChargedPct(calculateEnergyKWh(step, step.limitsKW.charge), battery);
-      deficitPct = Math.max(0, deficitPct - gainPct);
-    }
-    return { ...step, isUnavailable };
-  });
-}
-
 /** Returns a function that gives the lowest SOC to plan for at an instant. */
-function createFloorLookup({ site, telemetry, outages, range }) {
-  const { chargeBeforeOutages, emergencyUntil } = outages;
-  const { socMin, socMax } = telemetry;
-  const reserves = listOutageReserves(outages, { site, telemetry, nowMs: range.startMs }).map(
-    reserve => {
-      // Reaching the reserve before the gateway would begin its own charge leaves the choice of
-      // hours to the optimiser.
-      const dueMs = chargeBeforeOutages
-        ? reserve.chargeStartMs
-        : reserve.startMs - SWITCHOVER_TOLERANCE_MS;
-      return { ...reserve, chargeStartMs: dueMs - (dueMs % QUARTER_HOUR_MS) };
-    },
-  );
+function createFloorLookup({ site, telemetry: { socMin, socMax }, outages, reserves }) {
+  const { emergencyUntil } = outages;
+  const dueReserves = reserves.map(reserve => {
+    // Reaching the reserve before the gateway would begin its own charge leaves the choice of
+    // hours to the optimiser.
+    const dueMs = site.chargeBeforeOutages
+      ? reserve.chargeStartMs
+      : reserve.startMs - SWITCHOVER_TOLERANCE_MS;
+    return { ...reserve, chargeStartMs: dueMs - (dueMs % QUARTER_HOUR_MS) };
+  });
   return instantMs =>
-    findActiveReserve(reserves, { emergencyUntil, socMax, instantMs })?.targetSocPct ?? socMin;
+    findActiveReserve(dueReserves, { emergencyUntil, socMax, instantMs })?.targetSocPct ?? socMin;
 }
 
 function getFixedLimitsKW({ slot, limitsKW, isUnavailable }) {
@@ -112,7 +90,7 @@ function levelLimits(periods, action) {
  */
 export function listPeriods(scenario, planStartMs) {
   const getFloorSocPct = createFloorLookup(scenario);
-  const steps = markUnavailableSteps(listForecastSteps(scenario), scenario).map(step => ({
+  const steps = listSteps(scenario).map(step => ({
     ...step,
     floorSocPct: getFloorSocPct(step.endMs),
   }));

@@ -1,10 +1,11 @@
 import { calculateMeanPrice } from '@komora/domain/prices';
-import { SOC_TOLERANCE_PCT, getForecastSocPct } from '@komora/domain/slotForecast';
 import { toIsoString, toRange } from '@komora/domain/time';
 
-function explainCharge(slot, { slots, forecast, reserves, scenario }) {
+import { forecastSocAt } from './planForecast.js';
+
+function explainCharge(slot, slots, scenario) {
   const { startMs } = toRange(slot);
-  const socPct = getForecastSocPct(forecast, startMs) + SOC_TOLERANCE_PCT;
+  const socPct = Math.round(forecastSocAt(scenario, slots, startMs));
   const nextDischarge = slots.find(
     ({ action, start }) => action === 'discharge' && start > slot.start,
   );
@@ -13,7 +14,7 @@ function explainCharge(slot, { slots, forecast, reserves, scenario }) {
   if (startMs < Date.parse(scenario.outages.emergencyUntil)) {
     return { code: 'EMERGENCY_RESERVE' };
   }
-  const unmetReserve = reserves.find(
+  const unmetReserve = scenario.reserves.find(
     reserve =>
       reserve.startMs > startMs && reserve.startMs < heldUntilMs && socPct < reserve.targetSocPct,
   );
@@ -27,9 +28,9 @@ function explainCharge(slot, { slots, forecast, reserves, scenario }) {
 }
 
 /** Returns why the plan holds `slot` as `{code, params}`, for the app to put into words. */
-export function explainSlot(slot, plan) {
+export function explainSlot(slot, slots, scenario) {
   const { code, ...params } =
-    slot.action === 'charge' ? explainCharge(slot, plan) : { code: 'HIGH_PRICE' };
-  const priceUahPerKWh = calculateMeanPrice(plan.scenario.prices, toRange(slot));
+    slot.action === 'charge' ? explainCharge(slot, slots, scenario) : { code: 'HIGH_PRICE' };
+  const priceUahPerKWh = calculateMeanPrice(scenario.prices, toRange(slot));
   return { code, params: { ...params, priceUahPerKWh } };
 }

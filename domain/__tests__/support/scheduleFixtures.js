@@ -41,6 +41,7 @@ export function buildScenario({ site, telemetry, outages, ...overrides } = {}) {
       maxPowerKW: 5,
       timezone: KYIV_TIME_ZONE,
       exportAllowed: true,
+      chargeBeforeOutages: false,
       gridImportLimitKW: null,
       temperatureThresholds: DEFAULT_TEMPERATURE_THRESHOLDS.lfp,
       ...site,
@@ -56,14 +57,12 @@ export function buildScenario({ site, telemetry, outages, ...overrides } = {}) {
       ...telemetry,
     },
     outages: {
-      chargeBeforeOutages: false,
       emergencyUntil: null,
       windows: [],
       loadProfileKW: null,
       ...outages,
     },
     slots: [],
-    range: DAY_RANGE,
     ...overrides,
   };
 }

@@ -1,0 +1,69 @@
+import {
+  calculateEnergyKWh,
+  estimateChargePowerKW,
+  listLoadIntervals,
+  toChargedPct,
+  toDischargedPct,
+} from '@komora/domain/batteryEstimates';
+import { listWindowsInRange } from '@komora/domain/outageWindows';
+import { QUARTER_HOUR_MS, ceilToQuarterHour } from '@komora/domain/slots';
+import { validateActionTemperature } from '@komora/domain/temperature';
+
+import { getExpectedLoadKW } from './planForecast.js';
+
+/** Splits `range` at each quarter hour and wherever one of `periods` starts or ends. */
+function splitRange(range, periods) {
+  const boundariesMs = periods.flatMap(({ start, end }) => [start, end].map(Date.parse));
+  for (let ms = ceilToQuarterHour(range.startMs); ms < range.endMs; ms += QUARTER_HOUR_MS) {
+    boundariesMs.push(ms);
+  }
+  const startsMs = [...new Set([range.startMs, ...boundariesMs])]
+    .filter(startMs => range.startMs <= startMs && startMs < range.endMs)
+    .sort((first, second) => first - second);
+  return startsMs.map((startMs, index) => ({ startMs, endMs: startsMs[index + 1] ?? range.endMs }));
+}
+
+function estimateDischargePowerKW({ site, telemetry }, loadKW) {
+  if (validateActionTemperature('discharge', telemetry, site.temperatureThresholds)) {
+    return 0;
+  }
+  return Math.min(site.maxPowerKW, site.exportAllowed ? Infinity : loadKW);
+}
+
+/** Adds `isUnavailable`, true in an outage and while the gateway recharges what it consumed. */
+function markUnavailableSteps(steps, battery) {
+  let deficitPct = 0;
+  return steps.map(step => {
+    const isUnavailable = step.isOutage || (deficitPct > 0 && !step.slot);
+    if (step.isOutage) {
+      const drainPct = toDischargedPct(calculateEnergyKWh(step, step.loadKW), battery);
+      deficitPct = Math.min(battery.telemetry.socMax, deficitPct + drainPct);
+    } else if (isUnavailable) {
+      const gainPct = toChargedPct(calculateEnergyKWh(step, step.limitsKW.charge), battery);
+      deficitPct = Math.max(0, deficitPct - gainPct);
+    }
+    return { ...step, isUnavailable };
+  });
+}
+
+/**
+ * Splits the horizon into steps of at most 15 minutes, each with `limitsKW` by action,
+ * `isUnavailable`, and its fixed `slot` if any.
+ */
+export function listSteps(scenario) {
+  const { site, slots, outages, range } = scenario;
+  const load = { loadProfileKW: getExpectedLoadKW(scenario), timezone: site.timezone };
+  const intervals = splitRange(range, [...slots, ...outages.windows]).flatMap(part =>
+    listLoadIntervals(part, load),
+  );
+  const steps = intervals.map(interval => ({
+    ...interval,
+    slot: listWindowsInRange(slots, interval)[0],
+    isOutage: listWindowsInRange(outages.windows, interval).length > 0,
+    limitsKW: {
+      charge: estimateChargePowerKW(scenario, interval.loadKW),
+      discharge: estimateDischargePowerKW(scenario, interval.loadKW),
+    },
+  }));
+  return markUnavailableSteps(steps, scenario);
+}

@@ -1,0 +1,104 @@
+import {
+  getScheduleRange,
+  isSlotActive,
+  listOverlappingSlots,
+  toUserSlot,
+  trimOptimiserSlot,
+  validateScheduleMode,
+  validateSlot,
+  validateSlotEditable,
+} from '@komora/domain/slots';
+import { withTransaction } from '../db/transaction.js';
+import { assertNoViolation, createNotFoundError } from '../errors.js';
+import { bumpGatewayConfig } from '../repositories/gatewayConfigRepository.js';
+import { enqueueReplan } from '../repositories/jobRepository.js';
+import { lockSite } from '../repositories/siteRepository.js';
+import * as slotRepository from '../repositories/slotRepository.js';
+import { getSite } from './siteService.js';
+import { getLatestTelemetry } from './telemetryService.js';
+
+/** Returns the slots that end today or later. */
+export async function listSlots(context, { siteId }) {
+  const { timezone } = await getSite(context, { siteId });
+  const endsAfterMs = getScheduleRange(context.clock.now(), timezone).startMs;
+  return slotRepository.listSlots(context.pool, { siteId, endsAfterMs });
+}
+
+/** Returns the `slots` section of the gateway's configuration. */
+export async function listGatewaySlots({ pool, clock }, { siteId }) {
+  const slots = await slotRepository.listSlots(pool, { siteId, endsAfterMs: clock.now() });
+  return slots
+    .filter(isSlotActive)
+    .map(({ id, start, end, action, powerKW, origin }) => ({
+      id,
+      start,
+      end,
+      action,
+      powerKW,
+      origin,
+    }));
+}
+
+/** Runs `applyChange(db, {site, nowMs})` under the site's lock, then informs gateway and optimiser. */
+async function changeSlots(context, siteId, applyChange) {
+  const site = await getSite(context, { siteId });
+  const { mode } = await getLatestTelemetry(context, { siteId });
+  assertNoViolation(validateScheduleMode(mode));
+  return withTransaction(context.pool, async db => {
+    await lockSite(db, { siteId });
+    const result = await applyChange(db, { site, nowMs: context.clock.now() });
+    await bumpGatewayConfig(db, [siteId]);
+    await enqueueReplan(db, siteId);
+    return result;
+  });
+}
+
+async function overrideOptimiserSlot(db, { optimiserSlot, userSlot, nowMs }) {
+  const { id: slotId, ...fields } = optimiserSlot;
+  const { before, after } = trimOptimiserSlot(optimiserSlot, userSlot, nowMs);
+  if (before) {
+    await slotRepository.updateSlotEnd(db, { slotId, end: before.end });
+  } else {
+    await slotRepository.deleteSlots(db, { siteId: fields.siteId, slotIds: [slotId] });
+  }
+  if (after) {
+    await slotRepository.insertSlot(db, { ...fields, ...after });
+  }
+}
+
+async function insertUserSlot(db, fields, { site, nowMs }) {
+  const userSlot = toUserSlot({ ...fields, siteId: site.id });
+  const slots = await slotRepository.listSlots(db, { siteId: site.id, endsAfterMs: nowMs });
+  const violation = validateSlot(userSlot, { site, slots, nowMs });
+  assertNoViolation(violation, violation?.code === 'SLOT_OVERLAP' ? 409 : 422);
+  for (const optimiserSlot of listOverlappingSlots(userSlot, slots, 'optimiser')) {
+    await overrideOptimiserSlot(db, { optimiserSlot, userSlot, nowMs });
+  }
+  return slotRepository.insertSlot(db, userSlot);
+}
+
+async function deleteEditableSlot(db, slotId, { site, nowMs }) {
+  const [slot] = await slotRepository.deleteSlots(db, { siteId: site.id, slotIds: [slotId] });
+  if (!slot) {
+    throw createNotFoundError(`Slot ${slotId}`);
+  }
+  // A violation rolls the deletion back.
+  assertNoViolation(validateSlotEditable(slot, nowMs), 409);
+  return slot;
+}
+
+export function createSlot(context, { siteId, fields }) {
+  return changeSlots(context, siteId, (db, scope) => insertUserSlot(db, fields, scope));
+}
+
+/** Replaces the slot with a user slot of the same id. */
+export function updateSlot(context, { siteId, slotId, changes }) {
+  return changeSlots(context, siteId, async (db, scope) => {
+    const slot = await deleteEditableSlot(db, slotId, scope);
+    return insertUserSlot(db, { ...slot, ...changes }, scope);
+  });
+}
+
+export function deleteSlot(context, { siteId, slotId }) {
+  return changeSlots(context, siteId, (db, scope) => deleteEditableSlot(db, slotId, scope));
+}
