@@ -1,11 +1,11 @@
 import { buildFixtureId } from '@komora/dev/fake-api/fixtures.js';
 import { TEST_LOGINS } from '@komora/dev/testLogins.js';
-import { openNotification } from '../../support/notificationTray.js';
+import { openNotification, waitForPushRegistration } from '../../support/notificationTray.js';
 
 const OPERATOR = { login: TEST_LOGINS.operator };
 
 async function raiseCriticalAlarm(app) {
-  await app.getByRole('tab', app.t('common.tabs.alerts')).waitFor();
+  await waitForPushRegistration(app);
   await app.runScenario('bms-alarm');
   await app.waitForText(app.t('alerts.banner.open'));
 }
@@ -27,12 +27,16 @@ async function openNotificationSettings(app) {
   await app.getByText(app.t('alerts.settings.deliveryNote')).scrollIntoViewIfNeeded();
 }
 
-/** Opens a filter that has no cache, while `handleRequest` intercepts its request. */
-function openUncachedFilter(handleRequest) {
-  return async app => {
-    await openAlerts(app);
-    await app.page.route(/\/alarms\?/, handleRequest);
-    await app.getByRole('radio', app.t('alerts.filters.bms')).click();
+/** Opens the tab without a cache, while `handleRequest` intercepts the list's request. */
+function buildUncachedScene(name, handleRequest) {
+  return {
+    name,
+    options: { login: null },
+    async arrange(app) {
+      await app.page.route('**/api/alarms', handleRequest);
+      await app.signIn(TEST_LOGINS.owner);
+      await app.openTab('alerts');
+    },
   };
 }
 
@@ -109,8 +113,8 @@ export default [
       await app.setAirplaneMode(true);
     },
   },
-  { name: 'Alerts loading', arrange: openUncachedFilter(() => {}) },
-  { name: 'Alerts failed', arrange: openUncachedFilter(route => route.fulfill({ status: 500 })) },
+  buildUncachedScene('Alerts loading', () => {}),
+  buildUncachedScene('Alerts failed', route => route.fulfill({ status: 500 })),
   {
     name: 'Alert detail, viewer',
     options: { login: TEST_LOGINS.viewer },

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@komora/domain/time';
 import { useDispatch, useSelector } from 'react-redux';
-import { alarmPageResource, alarmResource } from '../store/resources/alarmResources';
-import { selectListedAlarm } from '../store/selectors/alarmSelectors';
+import { alarmResource } from '../store/resources/alarmResources';
+import { selectListedAlarm, selectUnfilteredFetchedAtMs } from '../store/selectors/alarmSelectors';
 import { acknowledgeAlarm } from '../store/thunks/alarmThunks';
 import useResource from './useResource';
 
@@ -12,7 +12,7 @@ export default function useAlarm(alarmId) {
   const dispatch = useDispatch();
   const resource = useResource(alarmResource, alarmId, { refreshIntervalMs: REFRESH_INTERVAL_MS });
   const listedAlarm = useSelector(state => selectListedAlarm(state, alarmId));
-  const listedAtMs = useSelector(state => alarmPageResource.selectEntry(state).fetchedAtMs);
+  const listedAtMs = useSelector(selectUnfilteredFetchedAtMs);
   return {
     resource: resource.data
       ? resource

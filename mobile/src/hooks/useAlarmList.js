@@ -2,7 +2,7 @@ import { SECOND_MS } from '@komora/domain/time';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { alarmPageResource } from '../store/resources/alarmResources';
-import { selectAlarmList } from '../store/selectors/alarmSelectors';
+import { selectAlarmList, selectUnfilteredFetchedAtMs } from '../store/selectors/alarmSelectors';
 import {
   acknowledgeListedAlarms,
   loadOlderAlarms,
@@ -21,6 +21,7 @@ export default function useAlarmList(source) {
     refreshIntervalMs: REFRESH_INTERVAL_MS,
   });
   const { items, nextCursor } = useFocusedSelector(state => selectAlarmList(state, source));
+  const unfilteredFetchedAtMs = useFocusedSelector(selectUnfilteredFetchedAtMs);
   const [failedCursor, setFailedCursor] = useState();
 
   const [loadNextPage, isLoadingOlder] = usePendingCallback(async () => {
@@ -33,6 +34,7 @@ export default function useAlarmList(source) {
   return {
     resource,
     alarms: items,
+    fetchedAtMs: resource.fetchedAtMs ?? unfilteredFetchedAtMs,
     hasOlder: nextCursor !== null,
     isLoadingOlder,
     hasOlderFailed: failedCursor === nextCursor,

@@ -19,13 +19,13 @@ function AlarmRow({ alarm, isFirstOfDay, isLastOfDay, showSiteName }) {
   const format = useAlarmFormat(alarm);
   const { t, formatDay, formatTime } = format;
   const { icon, tone, title, summary } = describeAlarm(alarm, format);
-  const subtitle = joinParts(
-    showSiteName && alarm.siteName,
+  const status = joinParts(
     t(`alerts.severities.${alarm.severity}`),
     t(`alerts.sources.${alarm.source}`),
     getAlarmPhase(alarm) === 'active' ? t('alerts.active') : summary,
   );
   const acknowledgement = t(alarm.acknowledged ? 'alerts.acknowledged' : 'alerts.unacknowledged');
+  const subtitle = showSiteName ? `${alarm.siteName}\n${status}` : status;
 
   const accessory = (
     <View style={styles.accessory}>

@@ -20,9 +20,9 @@ import { joinParts } from '../../utils/text';
 // The server stops counting a site's open alarms at this value.
 const OPEN_COUNT_LIMIT = 100;
 
-function formatSubtitle(t, { alarms, hasOlder }, openCount) {
+function formatSubtitle(t, { alarms, hasOlder, resource }, openCount) {
   if (alarms.length === 0) {
-    return t('alerts.noAlerts');
+    return t(resource.data ? 'alerts.noAlerts' : 'alerts.subtitle');
   }
   return joinParts(
     t(hasOlder ? 'alerts.partialCount' : 'alerts.count', { count: alarms.length }),
@@ -46,15 +46,11 @@ export default function AlertsScreen() {
     <TabScreen
       scrollable={false}
       title={t('alerts.title')}
-      subtitle={
-        resource.data
-          ? formatSubtitle(t, list, openCount)
-          : t(`common.status.${resource.failure ?? 'updating'}`)
-      }
+      subtitle={formatSubtitle(t, list, openCount)}
       trailing={<AcknowledgeAllButton alarms={alarms} onConfirm={list.acknowledgeAll} />}
       notice={
         hasAlarms && resource.failure ? (
-          <CacheBanner status={resource.failure} cachedAt={resource.fetchedAtMs} />
+          <CacheBanner status={resource.failure} cachedAt={list.fetchedAtMs} />
         ) : (
           <NotificationPermissionBanner />
         )

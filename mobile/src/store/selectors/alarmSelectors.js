@@ -14,11 +14,28 @@ function selectScrolledList({ alerts: { scrolledList } }, source) {
   return scrolledList?.source === source ? scrolledList : null;
 }
 
+/** Until the page of `source` has loaded, the matches in the unfiltered page stand in for it. */
+const selectNewestPage = createSelector(
+  [
+    alarmPageResource.selectData,
+    state => alarmPageResource.selectData(state),
+    (_state, source) => source,
+  ],
+  (page, unfilteredPage, source) =>
+    page ?? {
+      items: unfilteredPage?.items.filter(alarm => alarm.source === source) ?? [],
+      nextCursor: null,
+    },
+);
+
+/** The age of the alarms that stand in for data that has not loaded. */
+export const selectUnfilteredFetchedAtMs = state =>
+  alarmPageResource.selectEntry(state).fetchedAtMs;
+
 /** Returns the newest page, continued by the scrolled pages if they join it without a gap. */
 export const selectAlarmList = createSelector(
-  [alarmPageResource.selectData, selectScrolledList],
-  (newestPage, scrolledList) => {
-    const { items = [], nextCursor = null } = newestPage ?? {};
+  [selectNewestPage, selectScrolledList],
+  ({ items, nextCursor }, scrolledList) => {
     const joinIndex = scrolledList?.items.findIndex(alarm => alarm.id === items.at(-1)?.id) ?? -1;
     if (joinIndex === -1) {
       return { items, nextCursor };
