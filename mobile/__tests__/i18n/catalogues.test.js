@@ -1,0 +1,42 @@
+import en from '../../src/i18n/en';
+import uk from '../../src/i18n/uk';
+
+const PLURAL_SUFFIX = /_(one|few|many|other)$/;
+
+function flattenCatalogue(node, path = []) {
+  return typeof node === 'string'
+    ? [[path.join('.'), node]]
+    : Object.entries(node).flatMap(([key, child]) => flattenCatalogue(child, [...path, key]));
+}
+
+function mapPlaceholdersByKey(catalogue) {
+  return Object.fromEntries(
+    flattenCatalogue(catalogue).map(([key, text]) => [
+      key.replace(PLURAL_SUFFIX, ''),
+      new Set(text.match(/{{.+?}}/g)),
+    ]),
+  );
+}
+
+function listMissingPluralKeys(catalogue, language) {
+  const keys = flattenCatalogue(catalogue).map(([key]) => key);
+  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  return keys
+    .filter(key => PLURAL_SUFFIX.test(key))
+    .flatMap(key => pluralCategories.map(category => key.replace(PLURAL_SUFFIX, `_${category}`)))
+    .filter(key => !keys.includes(key));
+}
+
+describe('translation catalogues', () => {
+  it('have the same keys and placeholders', () => {
+    expect(mapPlaceholdersByKey(uk)).toEqual(mapPlaceholdersByKey(en));
+  });
+
+  it.each(Object.entries({ en, uk }))('have every plural form of %s', (language, catalogue) => {
+    expect(listMissingPluralKeys(catalogue, language)).toEqual([]);
+  });
+
+  it('never use the Ukrainian word for an air-raid alert', () => {
+    expect(flattenCatalogue(uk).filter(([, text]) => /тривог/i.test(text))).toEqual([]);
+  });
+});
