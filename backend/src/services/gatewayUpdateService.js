@@ -5,6 +5,7 @@ import { findGatewayState, getGatewayTopic } from '../repositories/gatewayConfig
 import { waitForResult } from './longPollService.js';
 import { getGatewayOutages } from './siteOutageService.js';
 import { getSite } from './siteService.js';
+import { listGatewaySlots } from './slotService.js';
 
 async function getGatewayState({ pool, clock }, { gatewayKeyId }) {
   const state = await findGatewayState(pool, { gatewayKeyId, nowMs: clock.now() });
@@ -29,7 +30,7 @@ async function buildConfig(context, { siteId, version }) {
       gridImportLimitKW: site.gridImportLimitKW,
       temperatureThresholds: site.temperatureThresholds,
     },
-    slots: [],
+    slots: await listGatewaySlots(context, { siteId }),
     outages: await getGatewayOutages(context, { site }),
   };
 }
