@@ -1,1 +1,3 @@
-export default {};
+import { pricesResource, slotsResource, suggestionResource } from '../resources/scheduleResources';
+
+export default { resources: [pricesResource, slotsResource, suggestionResource] };
