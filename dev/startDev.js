@@ -35,7 +35,7 @@ function printSummary({ stack, preview, metro }) {
   console.log();
 }
 
-async function startEverything(env, cleanups) {
+async function startDevServices(env, cleanups) {
   const apiPort = await readFreePort(env, 'API_PORT', 3000);
   const previewPort = await readFreePort(env, 'PREVIEW_PORT', 5173);
   const metroPort = await readFreePort(env, 'METRO_PORT', 8081);
@@ -65,7 +65,7 @@ const stopSignal = new Promise(resolve => {
 });
 const cleanups = createCleanupStack();
 try {
-  printSummary(await startEverything(loadEnvironment(), cleanups));
+  printSummary(await startDevServices(loadEnvironment(), cleanups));
   await stopSignal;
 } catch (error) {
   console.error(error.message);

@@ -146,7 +146,7 @@ describe("the owner's Deye settings", () => {
     ['deye-three-phase', [80, 108, 109, 115, 143]],
     ['deye-single-phase', [43, 210, 211, 217, 245]],
   ]) {
-    it(`for switch, current limits, cut-off and export limit are not writable on ${driver}`, async t => {
+    it(`keep on/off switch, limits and cut-off outside the allowlist of ${driver}`, async t => {
       const { registers } = await (await startSimulatedDevice(t, { driver })).driver.readSettings();
       assert.deepEqual(
         protectedAddresses.filter(address => address in registers),
