@@ -2,6 +2,7 @@ import { createNotifier } from './db/notifier.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createMetrics } from './metrics.js';
+import { createSessionAccessLoader } from './repositories/sessionAccessLoader.js';
 
 const systemClock = { now: () => Date.now() };
 
@@ -13,7 +14,15 @@ export function createContext({
 }) {
   const pool = createPool(config, logger);
   const notifier = createNotifier(config, logger);
-  return { config, clock, logger, pool, notifier, metrics: createMetrics(pool) };
+  return {
+    config,
+    clock,
+    logger,
+    pool,
+    notifier,
+    metrics: createMetrics(pool),
+    sessionAccessLoader: createSessionAccessLoader(pool),
+  };
 }
 
 export async function closeContext({ pool }) {

@@ -11,19 +11,6 @@ export async function insertSession(
   return rows[0].id;
 }
 
-/** Reads the session and its user's role at `siteId` in one query; null if it was revoked. */
-export async function findSessionAccess(db, { sessionId, refreshTokenHash, siteId }) {
-  const { rows } = await db.query({
-    name: 'findSessionAccess',
-    text: `SELECT site_id AS "siteId", role, $2 = ANY(successor_token_hashes) AS "isSuccessor"
-           FROM sessions
-           LEFT JOIN site_members ON site_members.user_id = sessions.user_id AND site_id = $3
-           WHERE sessions.id = $1`,
-    values: [sessionId, refreshTokenHash, siteId],
-  });
-  return rows[0] ?? null;
-}
-
 export async function lockSessionByFamily(db, { familyHash }) {
   const { rows } = await db.query(
     `SELECT id, user_id AS "userId", refresh_token_hash AS "refreshTokenHash",

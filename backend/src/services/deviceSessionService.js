@@ -95,12 +95,11 @@ export async function refreshSession(context, { refreshToken }) {
 }
 
 /** Throws if the session was revoked. Returns `{siteId, role}`, both null for a non-member. */
-export async function verifySession({ pool }, { sessionId, refreshTokenHash, siteId }) {
-  const access = await sessionRepository.findSessionAccess(pool, {
-    sessionId,
-    refreshTokenHash,
-    siteId,
-  });
+export async function verifySession(
+  { pool, sessionAccessLoader },
+  { sessionId, refreshTokenHash, siteId },
+) {
+  const access = await sessionAccessLoader.load({ sessionId, refreshTokenHash, siteId });
   if (!access) {
     throw createUnauthenticatedError();
   }
