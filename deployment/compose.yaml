@@ -34,7 +34,7 @@ services:
         - CMD
         - node
         - --eval
-        - "fetch('http://127.0.0.1:3000/health/ready').then(({ ok }) => process.exit(ok ? 0: 1))"
+        - "fetch('http://127.0.0.1:3000/health/ready').then(({ ok }) => process.exit(ok ? 0 : 1))"
       interval: 15s
       start_period: 60s
 
