@@ -10,8 +10,5 @@ export function createFakeCacheStorage(items = {}) {
     async removeItem(key) {
       delete items[key];
     },
-    async removeMany(keys) {
-      keys.forEach(key => delete items[key]);
-    },
   };
 }

@@ -24,7 +24,7 @@ export function validateActionParameters({ action, powerKW, durationMin }, { max
 }
 
 /** Checks the fields of `command`, whatever the state of the battery. */
-export function validateCommandParameters(command, site) {
+function validateCommandParameters(command, site) {
   switch (command.type) {
     case 'setMode':
       return MODES.includes(command.mode) ? null : createViolation('MODE_UNKNOWN');
@@ -40,7 +40,7 @@ export function validateCommandParameters(command, site) {
 }
 
 /** Checks that the site accepts commands of any type at `nowMs`. */
-export function validateSiteAvailability(telemetry, nowMs) {
+function validateSiteAvailability(telemetry, nowMs) {
   if (!isSiteOnline(telemetry, nowMs)) {
     return createViolation('SITE_OFFLINE');
   }

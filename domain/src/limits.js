@@ -1,6 +1,6 @@
 export const SOC_MIN_RANGE = { min: 5, max: 50 };
 export const SOC_MAX_RANGE = { min: 50, max: 100 };
-export const SOC_LIMIT_GAP_PCT = 10;
+const SOC_LIMIT_GAP_PCT = 10;
 
 export function isIntegerInRange(value, { min, max }) {
   return Number.isInteger(value) && value >= min && value <= max;

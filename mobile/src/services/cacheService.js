@@ -13,6 +13,11 @@ async function listKeys(cacheStorage, prefix) {
   return keys.filter(key => key.startsWith(prefix));
 }
 
+// `removeMany` is one SQL statement on Android, and older versions allow 999 parameters.
+function removeKeys(cacheStorage, keys) {
+  return Promise.all(keys.map(key => cacheStorage.removeItem(key)));
+}
+
 function parseEntry(entryId, text) {
   try {
     const { data, fetchedAtMs } = JSON.parse(text);
@@ -50,13 +55,6 @@ export async function readCache(cacheStorage, { userId, isValidEntry }) {
     keys.filter(key => !keptKeys.has(key)),
   );
   return entries;
-}
-
-async function removeKeys(cacheStorage, keys) {
-  // Android rejects an empty key list.
-  if (keys.length > 0) {
-    await cacheStorage.removeMany(keys);
-  }
 }
 
 export function writeCacheEntry(cacheStorage, { userId, entryId, data, fetchedAtMs }) {
