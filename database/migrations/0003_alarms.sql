@@ -16,8 +16,9 @@ CREATE TABLE alarms (
   acknowledged_by uuid REFERENCES users ON DELETE SET NULL
 );
 
-CREATE INDEX alarms_page_index ON alarms (site_id, ts, id);
-CREATE INDEX alarms_source_page_index ON alarms (site_id, source, ts, id);
+-- With user_id included, a page is chosen from the index alone.
+CREATE INDEX alarms_page_index ON alarms (site_id, ts, id) INCLUDE (user_id);
+CREATE INDEX alarms_source_page_index ON alarms (site_id, source, ts, id) INCLUDE (user_id);
 CREATE INDEX alarms_active_index ON alarms (site_id) WHERE cleared_at IS NULL;
 CREATE INDEX alarms_user_index ON alarms (user_id) WHERE user_id IS NOT NULL;
 CREATE INDEX alarms_acknowledger_index ON alarms (acknowledged_by)

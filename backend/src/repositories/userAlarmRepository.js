@@ -18,15 +18,20 @@ function selectAlarms(alarmRows) {
 
 /** Reads at most `limit` index entries per site, however many alarms the site has. */
 export async function listAlarms(db, { userId, siteId = null, source = null, before, limit }) {
-  const newestPerSite = `LATERAL (
-    SELECT * FROM alarms
-    WHERE alarms.site_id = site_members.site_id AND ${IS_VISIBLE}
-      AND ($3::text IS NULL OR source = $3)
-      AND ($4::timestamptz IS NULL OR (ts, id) < ($4, $5::uuid))
-    ORDER BY ts DESC, id DESC LIMIT $6)`;
+  const pageIds = `
+    SELECT newest.id
+    FROM site_members, LATERAL (
+      SELECT ts, id FROM alarms
+      WHERE alarms.site_id = site_members.site_id AND ${IS_VISIBLE}
+        AND ($3::text IS NULL OR source = $3)
+        AND ($4::timestamptz IS NULL OR (ts, id) < ($4, $5::uuid))
+      ORDER BY ts DESC, id DESC LIMIT $6
+    ) AS newest
+    WHERE site_members.user_id = $1 AND ($2::uuid IS NULL OR site_members.site_id = $2)
+    ORDER BY ts DESC, id DESC LIMIT $6`;
   const { rows } = await db.query(
-    `${selectAlarms(newestPerSite)} AND ($2::uuid IS NULL OR site_members.site_id = $2)
-     ORDER BY ts DESC, alarms.id DESC LIMIT $6`,
+    `${selectAlarms('alarms')} AND alarms.id = ANY(ARRAY(${pageIds}))
+     ORDER BY ts DESC, alarms.id DESC`,
     [userId, siteId, source, before?.ts, before?.id, limit],
   );
   return rows;
