@@ -1,4 +1,8 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { MINUTE_MS } from '@komora/domain/time';
+
+/** Power is assumed constant between two readings, but not for longer than this. */
+export const MAX_READING_GAP_MS = 5 * MINUTE_MS;
 
 /** Compares in both directions, so a clock correction into the past cannot prolong a delay. */
 export function isWithinDuration(firstMs, secondMs, durationMs) {

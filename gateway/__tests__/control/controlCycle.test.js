@@ -94,16 +94,15 @@ describe('a SOC that is stuck during a forced discharge', () => {
   async function runStuckDischarge(t) {
     const site = await startControlledSite(t, { battery: { stuckSocPct: 100 } });
     await site.sendCommand(DISCHARGE_COMMAND);
-    return { site, samples: await site.runMinutes(25) };
+    await site.runMinutes(25);
+    return site;
   }
 
   it('raises SOC_STUCK', async t => {
-    const { site } = await runStuckDischarge(t);
-    assert.deepEqual(site.listAlarmCodes(), ['SOC_STUCK']);
+    assert.deepEqual((await runStuckDischarge(t)).listAlarmCodes(), ['SOC_STUCK']);
   });
 
-  it('suspends the discharge', async t => {
-    const { samples } = await runStuckDischarge(t);
-    assert.equal(samples.at(-1).runningAction.suspendedReason, 'SOC_UNKNOWN');
+  it('stops the discharge', async t => {
+    assert.equal((await runStuckDischarge(t)).getDirection(), 'idle');
   });
 });

@@ -167,4 +167,15 @@ describe('an unplugged inverter', () => {
     await site.runCycleAfter(1);
     assert.deepEqual(site.listAlarmCodes(), ['INVERTER_UNREACHABLE']);
   });
+
+  it('keeps its alarms open', async t => {
+    const site = await startControlledSite(t, { battery: { bmsFault: true } });
+    site.simulator.setLink({ unplugged: true });
+    await site.runMinutes(6);
+    const changes = site.listOutbox('alarms').filter(({ code }) => code === 'BMS_FAULT');
+    assert.deepEqual(
+      changes.map(change => change.clearedAt),
+      [null],
+    );
+  });
 });

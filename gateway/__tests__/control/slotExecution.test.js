@@ -24,6 +24,15 @@ function listResults(fieldsByMinute, slots = [CHARGE_SLOT]) {
   });
 }
 
+/** Repeats each entry of `changes` every minute until the next entry, up to minute 61. */
+function fillMinutes(changes) {
+  const fieldsByMinute = {};
+  for (let minute = 0; minute <= 61; minute += 1) {
+    fieldsByMinute[minute] = changes[minute] ?? fieldsByMinute[minute - 1];
+  }
+  return fieldsByMinute;
+}
+
 describe('the final result of a charge slot', () => {
   const outage = { telemetry: { gridOnline: false }, measuredPowerKW: -1 };
   const manualIdle = { manualAction: buildManualAction('idle') };
@@ -63,15 +72,6 @@ describe('the final result of a charge slot', () => {
     ],
   ];
 
-  /** Repeats each entry of `changes` every minute until the next entry, up to minute 61. */
-  function fillMinutes(changes) {
-    const fieldsByMinute = {};
-    for (let minute = 0; minute <= 61; minute += 1) {
-      fieldsByMinute[minute] = changes[minute] ?? fieldsByMinute[minute - 1];
-    }
-    return fieldsByMinute;
-  }
-
   for (const [title, changes, expectedResult] of cases) {
     it(`${title}: ${expectedResult[0]}`, () => {
       assert.deepEqual(listResults(fillMinutes(changes)).at(-1), expectedResult);
@@ -81,7 +81,7 @@ describe('the final result of a charge slot', () => {
 
 describe('updateSlotExecution', () => {
   it('reports running and the final status once each', () => {
-    const results = listResults({ 0: {}, 1: {}, 60: {}, 61: {}, 62: {} });
+    const results = listResults(fillMinutes({ 0: {} }));
     assert.deepEqual(
       results.map(([status]) => status),
       ['running', 'done'],
@@ -90,7 +90,7 @@ describe('updateSlotExecution', () => {
 
   it('ends one slot and starts the adjacent one in the same cycle', () => {
     const slots = [CHARGE_SLOT, buildSlot({ startMinute: 60, endMinute: 120 })];
-    const results = listResults({ 0: {}, 60: {} }, slots);
+    const results = listResults(fillMinutes({ 0: {} }), slots);
     assert.deepEqual(
       results.map(([status]) => status),
       ['running', 'done', 'running'],
@@ -104,22 +104,19 @@ describe('updateSlotExecution', () => {
   it('skips an optimiser slot that charging before an outage displaced', () => {
     const slots = [{ ...DISCHARGE_SLOT, origin: 'optimiser' }];
     const fields = { outages: { windows: [buildWindow(70, 200)] } };
-    assert.deepEqual(listResults({ 0: fields, 60: fields }, slots), [
+    assert.deepEqual(listResults(fillMinutes({ 0: fields }), slots), [
       ['skipped', null, 'OUTAGE_RESERVE'],
     ]);
   });
 
-  it('extrapolates a reading over at most five minutes', () => {
-    assert.deepEqual(listResults({ 0: { measuredPowerKW: 1.2 }, 60: {} }).at(-1), [
-      'done',
-      0.1,
-      null,
-    ]);
+  it('fails a slot that the gateway left, counting five minutes of its last reading', () => {
+    const results = listResults({ 0: { measuredPowerKW: 1.2 }, 60: {} });
+    assert.deepEqual(results.at(-1), ['failed', 0.1, 'GATEWAY_OFFLINE']);
   });
 
   // https://github.com/mkaiser/Sungrow-SHx-Inverter-Modbus-Home-Assistant/issues/630
   it('does not count solar charging as the energy of a discharge slot', () => {
-    const cycles = { 0: { measuredPowerKW: -1.2 }, 5: { measuredPowerKW: 3 }, 60: {} };
+    const cycles = fillMinutes({ 0: { measuredPowerKW: -1.2 }, 5: { measuredPowerKW: 3 } });
     assert.deepEqual(listResults(cycles, [DISCHARGE_SLOT]).at(-1), ['done', 0.1, null]);
   });
 });

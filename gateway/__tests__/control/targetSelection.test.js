@@ -19,7 +19,7 @@ describe('suspension of a forced action', () => {
     ['charge', { generatorActive: true }, 'GRID_OFFLINE', 'selfConsumption'],
     ['discharge', { gridOnline: false, tempC: 60 }, 'GRID_OFFLINE', 'selfConsumption'],
     ['discharge', { gridOnline: null }, 'GRID_UNKNOWN', 'selfConsumption'],
-    ['discharge', { socPct: null }, 'SOC_UNKNOWN', 'selfConsumption'],
+    ['discharge', { socPct: null }, 'SOC_UNKNOWN', 'idle'],
     ['charge', { tempC: null }, 'TEMPERATURE_UNKNOWN', 'idle'],
     ['charge', { tempC: 0 }, 'TEMPERATURE_TOO_LOW', 'idle'],
     ['charge', { tempC: 45 }, 'TEMPERATURE_TOO_HIGH', 'idle'],

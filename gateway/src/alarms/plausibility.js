@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@komora/domain/time';
+import { MAX_READING_GAP_MS } from '../duration.js';
 import { createGatewayAlarm } from './gatewayAlarms.js';
 
 // SOC registers step by at most 1 %, so this much energy without a step means a frozen value.
@@ -6,7 +7,6 @@ const STUCK_SOC_CAPACITY_SHARE = 0.1;
 // Below this C-rate the offset of the current sensor dominates.
 const MIN_MEASURABLE_C_RATE = 0.02;
 const FULL_SOC_PCT = 99;
-const MAX_READING_GAP_MS = 5 * MINUTE_MS;
 const OVERLOAD_TOLERANCE_FACTOR = 1.1;
 const OVERLOAD_TOLERANCE_KW = 0.2;
 const OVERLOAD_ALARM_DELAY_MS = MINUTE_MS;

@@ -1,4 +1,4 @@
-import { Option } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import pino from 'pino';
 import { createDriver } from '../drivers/createDriver.js';
 import {
@@ -10,9 +10,17 @@ import { systemClock } from '../systemClock.js';
 import { addBackendOptions } from './backendOptions.js';
 import { addDeviceOptions, createIntegerParser } from './deviceOptions.js';
 
+function parseDirectory(text) {
+  if (text.trim() === '') {
+    throw new InvalidArgumentError('Expected a directory path.');
+  }
+  return text.trim();
+}
+
 const RUN_OPTIONS = [
   new Option('--state-directory <path>', 'directory for the state and the sample buffer')
     .env('GATEWAY_STATE_DIRECTORY')
+    .argParser(parseDirectory)
     .makeOptionMandatory(),
   new Option('--control <state>', 'whether the gateway may write to the inverter')
     .env('GATEWAY_CONTROL')

@@ -1,26 +1,7 @@
-import { HOUR_MS, MINUTE_MS, toIsoString, toRange } from '@komora/domain/time';
+import { HOUR_MS, toRange } from '@komora/domain/time';
+import { MAX_READING_GAP_MS } from '../duration.js';
 import { findCurrentSlot } from './actionRequest.js';
-
-const SOC_LIMIT_REASONS = ['SOC_AT_MAXIMUM', 'SOC_AT_MINIMUM'];
-const OVERRIDE_REASONS = [
-  'MODE_NOT_ARBITRAGE',
-  'MANUAL_OVERRIDE',
-  'OUTAGE_RESERVE',
-  'SLOT_REMOVED',
-];
-// A slot that never starts for one of these reasons is skipped; any other reason is a failure.
-const SKIP_REASONS = [
-  ...SOC_LIMIT_REASONS,
-  ...OVERRIDE_REASONS,
-  'GRID_OFFLINE',
-  'GRID_UNSTABLE',
-  'MONITORING_ONLY',
-  'GATEWAY_OFFLINE',
-];
-const MAX_INTERRUPTED_SHARE = 0.2;
-// Power is assumed constant between two readings, but not across a longer gap.
-const MAX_INTEGRATION_GAP_MS = 5 * MINUTE_MS;
-const MIN_ENERGY_KWH = 0.01;
+import { buildSlotResult, findFinalResult } from './slotResult.js';
 
 /** Returns why `slot` is not being executed in this cycle, or null. */
 function findBlockingReason(slot, { mode, selection, controlFailure }) {
@@ -49,63 +30,25 @@ function createRun(slot) {
   };
 }
 
-/** Accounts for the time since the previous cycle, in the condition that that cycle recorded. */
+function addBlockedTime(blockedMsByReason, reason, durationMs) {
+  return { ...blockedMsByReason, [reason]: (blockedMsByReason[reason] ?? 0) + durationMs };
+}
+
+/** Accounts for the time since the previous cycle, in the condition recorded by that cycle. */
 function advanceRun(run, nowMs) {
-  const { slot, blockingReason, blockedMsByReason } = run;
+  const { slot, blockingReason, measuredPowerKW } = run;
   const elapsedMs = Math.max(0, Math.min(nowMs, toRange(slot).endMs) - run.updatedAtMs);
+  const observedMs = Math.min(elapsedMs, MAX_READING_GAP_MS);
+  let { energyKWh, blockedMsByReason } = run;
+  blockedMsByReason = addBlockedTime(blockedMsByReason, 'GATEWAY_OFFLINE', elapsedMs - observedMs);
   if (blockingReason) {
-    const blockedMs = (blockedMsByReason[blockingReason] ?? 0) + elapsedMs;
-    return {
-      ...run,
-      updatedAtMs: nowMs,
-      blockedMsByReason: { ...blockedMsByReason, [blockingReason]: blockedMs },
-    };
+    blockedMsByReason = addBlockedTime(blockedMsByReason, blockingReason, observedMs);
+  } else {
+    // Solar surplus can charge the battery during a discharge slot; that is not the slot's energy.
+    const powerKW = Math.max(0, slot.action === 'charge' ? measuredPowerKW : -measuredPowerKW);
+    energyKWh += (powerKW * observedMs) / HOUR_MS;
   }
-  // Solar surplus can charge the battery during a discharge slot; that is not the slot's energy.
-  const powerKW = Math.max(
-    0,
-    slot.action === 'charge' ? run.measuredPowerKW : -run.measuredPowerKW,
-  );
-  const energyKWh = (powerKW * Math.min(elapsedMs, MAX_INTEGRATION_GAP_MS)) / HOUR_MS;
-  return { ...run, updatedAtMs: nowMs, energyKWh: run.energyKWh + energyKWh };
-}
-
-function evaluateRun({ slot, hasStarted, energyKWh, blockedMsByReason }) {
-  const reasons = Object.keys(blockedMsByReason).toSorted(
-    (first, second) => blockedMsByReason[second] - blockedMsByReason[first],
-  );
-  if (!hasStarted) {
-    return { status: SKIP_REASONS.includes(reasons[0]) ? 'skipped' : 'failed', reason: reasons[0] };
-  }
-  const socLimitReason = reasons.find(reason => SOC_LIMIT_REASONS.includes(reason));
-  if (socLimitReason) {
-    return { status: 'done', reason: socLimitReason };
-  }
-  const { startMs, endMs } = toRange(slot);
-  const blockedMs = Object.values(blockedMsByReason).reduce((sum, value) => sum + value, 0);
-  if (blockedMs > MAX_INTERRUPTED_SHARE * (endMs - startMs)) {
-    const status = OVERRIDE_REASONS.includes(reasons[0]) ? 'skipped' : 'failed';
-    return { status, reason: reasons[0] };
-  }
-  return slot.action !== 'idle' && energyKWh < MIN_ENERGY_KWH
-    ? { status: 'failed', reason: 'NO_ENERGY_FLOW' }
-    : { status: 'done', reason: null };
-}
-
-function buildResult(run, { status, reason }, nowMs) {
-  const hasEnergy = run.hasStarted && run.slot.action !== 'idle';
-  const energyKWh = hasEnergy ? Number(run.energyKWh.toFixed(3)) : null;
-  return { slotId: run.slot.id, status, energyKWh, reason, ts: toIsoString(nowMs) };
-}
-
-/** Returns the final result of `run`, or null while its slot is still the current one. */
-function findFinalResult(run, { slots, nowMs }) {
-  if (nowMs >= toRange(run.slot).endMs) {
-    return buildResult(run, evaluateRun(run), nowMs);
-  }
-  return findCurrentSlot(slots, nowMs)?.id === run.slot.id
-    ? null
-    : buildResult(run, { status: 'skipped', reason: 'SLOT_REMOVED' }, nowMs);
+  return { ...run, updatedAtMs: nowMs, energyKWh, blockedMsByReason };
 }
 
 /** Lists a run for the slot in progress and for each slot that ended without a result. */
@@ -143,7 +86,7 @@ export function updateSlotExecution(execution, cycle) {
     }
     const blockingReason = findBlockingReason(run.slot, cycle);
     if (!blockingReason && !run.hasStarted) {
-      results.push(buildResult(run, { status: 'running', reason: null }, nowMs));
+      results.push(buildSlotResult(run, { status: 'running', reason: null }, nowMs));
     }
     const hasStarted = run.hasStarted || !blockingReason;
     slotRun = { ...run, hasStarted, blockingReason, measuredPowerKW: cycle.measuredPowerKW ?? 0 };

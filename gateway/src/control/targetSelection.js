@@ -3,8 +3,9 @@ import { selectActionRequest } from './actionRequest.js';
 import { getPowerViolation, updatePowerLimit } from './powerLimit.js';
 import { findSuspension } from './suspension.js';
 
-// Under these suspensions the inverter runs by itself; under the others the battery idles.
-const AUTONOMOUS_CODES = ['GRID_OFFLINE', 'GRID_UNKNOWN', 'GRID_UNSTABLE', 'SOC_UNKNOWN'];
+// Under these suspensions the inverter runs by itself. Under the others the battery idles, which
+// keeps its charge for the next outage.
+const AUTONOMOUS_CODES = ['GRID_OFFLINE', 'GRID_UNKNOWN', 'GRID_UNSTABLE'];
 // Longer than any manual action or slot, so those never need a renewal.
 const DEVICE_LEASE_MS = 6 * HOUR_MS;
 

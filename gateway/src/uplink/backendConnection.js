@@ -6,7 +6,7 @@ const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const LONG_POLL_TIMEOUT_MS = 30 * SECOND_MS;
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-function parseBackendUrl(backendUrl) {
+function parseBackendUrl(backendUrl = '') {
   const url = URL.parse(backendUrl);
   const isLoopbackHttp = url?.protocol === 'http:' && LOOPBACK_HOSTNAME_PATTERN.test(url.hostname);
   if (url?.protocol !== 'https:' && !isLoopbackHttp) {
