@@ -12,8 +12,8 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 // pg gives its own connection errors no code.
 const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
-// A NUL character in text or JSON, and numbers or instants that JSON Schema admits but SQL does not.
-const UNSTORABLE_VALUE_SQLSTATES = ['22021', '22P05', '22003', '22007', '22008', '22009'];
+// JSON admits NUL characters, lone surrogates, and numbers and instants beyond SQL's ranges.
+const UNSTORABLE_VALUE_SQLSTATES = ['22021', '22P02', '22P05', '22003', '22007', '22008', '22009'];
 
 export function isDatabaseUnavailable({ code, message, severity }) {
   return (
