@@ -7,7 +7,7 @@ const OPERATOR = { login: TEST_LOGINS.operator };
 async function raiseCriticalAlarm(app) {
   await waitForPushRegistration(app);
   await app.runScenario('bms-alarm');
-  await app.waitForText(app.t('alerts.banner.open'));
+  await app.waitForText(app.t('alarmCodes.BMS_OVER_TEMPERATURE.title'));
 }
 
 async function openAlerts(app) {

@@ -2,8 +2,8 @@ import { ApiError } from '../api/ApiError';
 
 const HANDLED_IDS_KEY = 'push:1:handledAlarmIds';
 
-// Inside the client's 10 s request timeout.
-const POLL_WAIT_SECONDS = 8;
+// Leaves 3 s of the client's 10 s request timeout for a slow mobile link.
+const POLL_WAIT_SECONDS = 7;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 

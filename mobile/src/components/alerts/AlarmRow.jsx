@@ -82,13 +82,12 @@ function AlarmRow({ alarm, isFirstOfDay, isLastOfDay, showSiteName }) {
 export default memo(AlarmRow);
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: 12, paddingTop: 4 },
+  heading: { paddingVertical: CARD_GAP },
   card: { paddingHorizontal: 16 },
   cardTop: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card, paddingTop: 2 },
   cardBottom: {
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
-    marginBottom: CARD_GAP,
     paddingBottom: 2,
   },
   row: { paddingVertical: 12 },

@@ -6,13 +6,12 @@ import AcknowledgeAllButton from '../../components/alerts/AcknowledgeAllButton';
 import AlarmFilters from '../../components/alerts/AlarmFilters';
 import AlarmList from '../../components/alerts/AlarmList';
 import NotificationPermissionBanner from '../../components/alerts/NotificationPermissionBanner';
-import CacheBanner from '../../components/common/CacheBanner';
 import EmptyState from '../../components/common/EmptyState';
 import ResourceView from '../../components/common/ResourceView';
 import SkeletonCard from '../../components/common/SkeletonCard';
 import PullToRefresh from '../../components/layout/PullToRefresh';
 import TabScreen from '../../components/layout/TabScreen';
-import { SCREEN_MARGIN, TAB_BAR_OVERLAP } from '../../config/theme';
+import { CARD_GAP, SCREEN_MARGIN, TAB_BAR_OVERLAP } from '../../config/theme';
 import useAlarmList from '../../hooks/useAlarmList';
 import useAlarmSummary from '../../hooks/useAlarmSummary';
 import { joinParts } from '../../utils/text';
@@ -48,13 +47,6 @@ export default function AlertsScreen() {
       title={t('alerts.title')}
       subtitle={formatSubtitle(t, list, openCount)}
       trailing={<AcknowledgeAllButton alarms={alarms} onConfirm={list.acknowledgeAll} />}
-      notice={
-        hasAlarms && resource.failure ? (
-          <CacheBanner status={resource.failure} cachedAt={list.fetchedAtMs} />
-        ) : (
-          <NotificationPermissionBanner />
-        )
-      }
     >
       {(hasAlarms || source) && <AlarmFilters selectedSource={source} onChange={setSource} />}
       {hasAlarms ? (
@@ -64,6 +56,7 @@ export default function AlertsScreen() {
           refreshControl={<PullToRefresh onRefresh={list.refresh} />}
           contentContainerStyle={styles.placeholder}
         >
+          <NotificationPermissionBanner />
           <ResourceView resource={resource} skeleton={<SkeletonCard rowCount={5} />}>
             {() => (
               <EmptyState
@@ -82,6 +75,7 @@ export default function AlertsScreen() {
 const styles = StyleSheet.create({
   placeholder: {
     flexGrow: 1,
+    gap: CARD_GAP,
     paddingBottom: TAB_BAR_OVERLAP + SCREEN_MARGIN,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 4,

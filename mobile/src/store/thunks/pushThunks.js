@@ -3,6 +3,7 @@ import { getInstallationToken } from '../../services/installationTokenService';
 import { buildAlarmNotifications } from '../../utils/alarmNotifications';
 import { selectFormatByTimezone } from '../selectors/alarmSelectors';
 import { openRequestChanged, permissionChanged } from '../slices/alertSlice';
+import { selectIsForeground } from '../slices/connectionSlice';
 import { refreshAlarms } from './alarmThunks';
 
 // On Android any app can start our activity with notification data of its own.
@@ -27,7 +28,9 @@ function showAlarms(alarms) {
         localNotifications.display(notification).catch(crashReporter.captureError),
       ),
     );
-    dispatch(refreshAlarms());
+    if (selectIsForeground(getState())) {
+      dispatch(refreshAlarms());
+    }
   };
 }
 
@@ -51,6 +54,7 @@ export function collectPendingAlarms() {
   return async (dispatch, _getState, { pushGateway }) => {
     await dispatch(startPush());
     await pushGateway.fetchPending();
+    await dispatch(refreshAlarms());
   };
 }
 
