@@ -4,19 +4,19 @@ export const TEMPERATURE_FIELDS = { min: 'tempMinC', mean: 'tempC', max: 'tempMa
 export const SOC_FIELDS = { min: 'socMinPct', mean: 'socPct', max: 'socMaxPct' };
 export const POWER_FIELDS = { min: 'powerMinKW', mean: 'powerKW', max: 'powerMaxKW' };
 
-/** Converts the API's History to epoch milliseconds. A point is drawn at `middleMs`. */
+/** The last bucket ends with the period. A bucket's values are drawn at `middleMs`. */
+export function getBucketTimes(startMs, period) {
+  const endMs = Math.min(startMs + period.bucketMs, period.endMs);
+  return { startMs, endMs, middleMs: (startMs + endMs) / 2 };
+}
+
+/** Converts the instants of the API's History to epoch milliseconds. */
 export function parseHistory({ range, start, end, bucketSeconds, points }) {
-  const period = toRange({ start, end });
-  const bucketMs = bucketSeconds * SECOND_MS;
+  const period = { ...toRange({ start, end }), bucketMs: bucketSeconds * SECOND_MS };
   return {
     ...period,
     range,
-    bucketMs,
-    points: points.map(point => {
-      const startMs = Date.parse(point.ts);
-      const endMs = Math.min(startMs + bucketMs, period.endMs);
-      return { ...point, startMs, endMs, middleMs: (startMs + endMs) / 2 };
-    }),
+    points: points.map(point => ({ ...point, ...getBucketTimes(Date.parse(point.ts), period) })),
   };
 }
 

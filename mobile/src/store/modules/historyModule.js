@@ -1,1 +1,3 @@
-export default {};
+import { dailyEnergyResource, historyResource } from '../resources/historyResources';
+
+export default { resources: [historyResource, dailyEnergyResource] };

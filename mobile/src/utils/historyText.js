@@ -1,0 +1,52 @@
+import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
+import { sumField, summarizeSeries } from './historySeries';
+import { joinParts } from './text';
+
+const MAX_INSTANT_BUCKET_MS = 5 * MINUTE_MS;
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function listStatistics({ t, formatNumber }, { points, series }) {
+  const summary = summarizeSeries(points, series.fields);
+  return ['min', 'mean', 'max'].map(name => ({
+    label: t(`history.statistics.${name}`),
+    value: formatNumber(summary?.[name], series.digitCount),
+    unit: t(`common.units.${series.unit}`),
+  }));
+}
+
+/** Returns the ChartReadout props for the whole period of `history`. */
+export function buildPeriodReadout(format, { history, series, isCurrent }) {
+  const { t, formatTimestamp, formatDuration } = format;
+  const period = isCurrent
+    ? t(`history.periods.${history.range}`)
+    : t('history.cachedAt', { time: formatTimestamp(history.endMs) });
+  const outageMs = series.showsOutages ? sumField(history.points, 'outageSeconds') * SECOND_MS : 0;
+  const outage =
+    outageMs > 0 && t('history.outageDuration', { duration: formatDuration(outageMs) });
+  return {
+    caption: joinParts(period, outage),
+    statistics: listStatistics(format, { points: history.points, series }),
+  };
+}
+
+function describeBucketTime({ formatDay, formatTime, formatTimeRange }, { startMs, endMs }) {
+  const isInstant = endMs - startMs <= MAX_INSTANT_BUCKET_MS;
+  const time = isInstant ? formatTime(startMs) : formatTimeRange(startMs, endMs);
+  return capitalizeText(`${formatDay(startMs)}, ${time}`);
+}
+
+/** Returns the ChartReadout props for one selected bucket, which may lie in a gap. */
+export function buildBucketReadout(format, { bucket, series }) {
+  const { t, formatSignedNumber } = format;
+  const { point } = bucket;
+  const detail = point
+    ? `${formatSignedNumber(point.powerKW, 1)} ${t('common.units.kW')}`
+    : t('history.noData');
+  return {
+    caption: joinParts(describeBucketTime(format, bucket), detail),
+    statistics: listStatistics(format, { points: point ? [point] : [], series }),
+  };
+}
