@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { MINUTE_MS, getOverlapMs, toRange } from '@komora/domain/time';
+import { MINUTE_MS, getOverlapMs, toIsoString, toRange } from '@komora/domain/time';
 import { setTariffRate } from '../../src/services/priceService.js';
 import { replanSite } from '../../src/services/suggestedPlanService.js';
 import { startScheduleBackend, toInstant } from '../support/scheduleBackend.js';
@@ -27,8 +27,8 @@ function uploadLaterSample({ uploadSample }, minuteCount, overrides) {
 
 const outageWindow = { start: toInstant('20:00'), end: toInstant('23:00') };
 
-function markOutage({ sendAsOwner }) {
-  return sendAsOwner('post', '/outage-windows', outageWindow).expect(201);
+function markOutage({ sendAsOwner }, window = outageWindow) {
+  return sendAsOwner('post', '/outage-windows', window).expect(201);
 }
 
 describe('getSuggestion', () => {
@@ -38,6 +38,12 @@ describe('getSuggestion', () => {
     await runQueuedJobs();
     statuses.push((await getSuggestion(testSite)).status);
     assert.deepEqual(statuses, ['pending', 'ready']);
+  });
+
+  it('keeps a current plan when the job runs again', async () => {
+    const testSite = await createPlannedSite();
+    await replanSite(context, { siteId: testSite.site.id });
+    assert.equal((await getSuggestion(testSite)).plan.id, testSite.plan.id);
   });
 
   it('changes no slot by itself', async () => {
@@ -127,10 +133,11 @@ describe('automatic acceptance', () => {
   });
 
   it('keeps the slots when a replan gives the same result', async () => {
-    const { site, listSlots } = await createAutomaticSite();
-    const expectedSlots = await listSlots();
-    await replanSite(context, { siteId: site.id });
-    assert.deepEqual(await listSlots(), expectedSlots);
+    const testSite = await createAutomaticSite();
+    const expectedSlots = await testSite.listSlots();
+    await uploadLaterSample(testSite, 1, { temperatureConditions: ['spreadWarning'] });
+    await replanSite(context, { siteId: testSite.site.id });
+    assert.deepEqual(await testSite.listSlots(), expectedSlots);
   });
 
   it('moves slots out of a new outage', async () => {
@@ -141,6 +148,19 @@ describe('automatic acceptance', () => {
     await markOutage(testSite);
     await runQueuedJobs();
     assert.deepEqual([hadSlotInOutage, await hasSlotInOutage()], [true, false]);
+  });
+
+  it('ends a discharge underway when a new outage needs its energy', async () => {
+    const testSite = await createAutomaticSite();
+    const discharge = (await testSite.listSlots()).find(({ action }) => action === 'discharge');
+    const getLaterInstant = minuteCount =>
+      toIsoString(Date.parse(discharge.start) + minuteCount * MINUTE_MS);
+    clock.setTime(getLaterInstant(5));
+    await testSite.uploadSample({ socPct: 87 });
+    await markOutage(testSite, { start: getLaterInstant(60), end: getLaterInstant(240) });
+    await runQueuedJobs();
+    const { end } = (await testSite.listSlots()).find(({ id }) => id === discharge.id);
+    assert.equal(end, getLaterInstant(15));
   });
 
   it('keeps a user slot through a replan', async () => {

@@ -52,17 +52,36 @@ export function findUnavailableReason({ telemetry, prices, nowMs }) {
   return getPlanEndMs(prices) > getPlanStartMs(nowMs) ? null : 'PRICES_UNPUBLISHED';
 }
 
+/**
+ * Plans around the fixed slots. If that misses an outage reserve while an optimiser discharge is
+ * underway, plans again with it ended early, which `shortenedSlot` (`{slotId, end}`) records.
+ */
+async function optimiseSchedule(inputs) {
+  const fixedSlots = listFixedSlots(inputs);
+  const plan = await optimisePlan({ ...inputs, slots: fixedSlots });
+  const end = toIsoString(getPlanStartMs(inputs.nowMs));
+  const discharge = fixedSlots.find(
+    slot => slot.origin === 'optimiser' && slot.action === 'discharge' && slot.end > end,
+  );
+  if (!discharge || plan.reserveShortfalls.length === 0) {
+    return plan;
+  }
+  const slots = fixedSlots.map(slot => (slot === discharge ? { ...slot, end } : slot));
+  const shortenedSlot = { slotId: discharge.id, end };
+  return { ...(await optimisePlan({ ...inputs, slots })), shortenedSlot };
+}
+
 /** Optimises, and adds what `isPlanCurrent` needs. */
 export async function createPlan(inputs) {
   return {
-    ...(await optimisePlan({ ...inputs, slots: listFixedSlots(inputs) })),
+    ...(await optimiseSchedule(inputs)),
     id: randomUUID(),
     createdAt: toIsoString(inputs.nowMs),
     fingerprint: calculateFingerprint(inputs),
   };
 }
 
-function isPlanCurrent(plan, inputs) {
+export function isPlanCurrent(plan, inputs) {
   const { telemetry, nowMs } = inputs;
   return (
     plan?.fingerprint === calculateFingerprint(inputs) &&
@@ -78,10 +97,9 @@ export function describeSuggestion(plan, inputs) {
   if (reason || !isPlanCurrent(plan, inputs)) {
     return { status: reason ? 'unavailable' : 'pending', reason, plan: null };
   }
-  const { fingerprint, ...fields } = plan;
-  const isAccepted = isDeepStrictEqual(
-    describeSlots(plan.slots),
-    describeSlots(listReplaceableSlots(inputs)),
-  );
+  const { fingerprint, shortenedSlot, ...fields } = plan;
+  const isAccepted =
+    !shortenedSlot &&
+    isDeepStrictEqual(describeSlots(plan.slots), describeSlots(listReplaceableSlots(inputs)));
   return { status: 'ready', reason: null, plan: { ...fields, isAccepted } };
 }

@@ -5,6 +5,7 @@ import {
   createPlan,
   describeSuggestion,
   findUnavailableReason,
+  isPlanCurrent,
   listReplaceableSlots,
 } from '../optimiser/suggestion.js';
 import { bumpGatewayConfig } from '../repositories/gatewayConfigRepository.js';
@@ -42,6 +43,9 @@ function applyPlan(pool, plan, inputs) {
     if (suggestion.plan?.isAccepted === false) {
       const slotIds = listReplaceableSlots({ ...inputs, slots }).map(({ id }) => id);
       await slotRepository.deleteSlots(db, { siteId, slotIds });
+      if (plan.shortenedSlot) {
+        await slotRepository.updateSlotEnd(db, plan.shortenedSlot);
+      }
       for (const slot of plan.slots) {
         await slotRepository.insertSlot(db, { ...slot, siteId, origin: 'optimiser' });
       }
@@ -72,16 +76,19 @@ export async function acceptPlan(context, { siteId, planId }) {
   }
 }
 
-/** Recalculates the site's plan, and accepts it if the site does so automatically. */
+/** Recalculates the site's plan if it is stale, and accepts it if the site does so automatically. */
 export async function replanSite(context, { siteId }) {
   const site = await findSite(context.pool, { siteId });
   const inputs = site && (await loadPlanInputs(context, site));
   if (!inputs || findUnavailableReason(inputs)) {
     return;
   }
-  const plan = await createPlan(inputs);
+  // A current plan keeps its id, because a user may be about to accept it.
+  const storedPlan = await planRepository.findSuggestedPlan(context.pool, { siteId });
+  const plan = isPlanCurrent(storedPlan, inputs) ? storedPlan : await createPlan(inputs);
   if (site.autoAcceptPlan && !validateScheduleMode(inputs.telemetry.mode)) {
-    await applyPlan(context.pool, plan, inputs);
+    // A change during the solve has queued another job, whose plan this one must not overwrite.
+    await applyPlan(context.pool, plan, await loadPlanInputs(context, site));
   }
   await planRepository.saveSuggestedPlan(context.pool, { siteId, plan });
 }

@@ -140,6 +140,8 @@ function addRoutes(router, context) {
       if (plan?.id !== body.planId) {
         throw createHttpError(409, 'PLAN_STALE');
       }
+      const { slotId, end } = state.planBySiteId[site.id].shortenedSlot ?? {};
+      state.slots = state.slots.map(slot => (slot.id === slotId ? { ...slot, end } : slot));
       const plannedSlots = plan.slots.map(slot => buildSlot({ ...slot, siteId: site.id }));
       replaceSlots(context, listReplaceableSlots(inputs), plannedSlots);
       response.json(listSlots(context, site));

@@ -1,5 +1,6 @@
 import { describeRequestedPower } from './commandText';
 import { getRequestFailure } from './requestFailure';
+import { joinParts } from './text';
 
 export function describeSlotPower(format, { action, powerKW }, site) {
   return action === 'idle' ? null : describeRequestedPower(format, { type: action, powerKW }, site);
@@ -14,6 +15,21 @@ export function describeSlotAction(format, slot, site) {
 /** Returns the sentence that explains a slot's result, or null if it simply ran. */
 export function describeSlotResult({ t }, { message }) {
   return message ? t([`schedule.slotReasons.${message}`, 'schedule.slotReasons.UNKNOWN']) : null;
+}
+
+/** Returns a list row's text: action, power, and the measured energy or why the slot did not run. */
+export function summarizeSlot(format, slot, site) {
+  const { t, formatEnergy, formatPower } = format;
+  if (slot.status === 'done' && slot.energyKWh > 0) {
+    const action = `${t(`common.actions.${slot.action}`)} ${formatPower(slot.powerKW)}`;
+    return joinParts(action, formatEnergy(slot.energyKWh));
+  }
+  const origin = slot.origin === 'user' && t('schedule.yours');
+  const lines = [
+    joinParts(describeSlotAction(format, slot, site), origin),
+    describeSlotResult(format, slot),
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 export function formatPrice({ t, formatNumber }, priceUahPerKWh) {

@@ -55,7 +55,7 @@ export default function DayPriceCard({ range, prices, slots }) {
         slots={slots}
         cursorMs={cursorMs}
         selectedStartMs={selectedStartMs}
-        selectedIndex={selectedIndex}
+        selectedIndex={cursorMs && Math.floor((cursorMs - range.startMs) / HOUR_MS)}
         onSelect={setSelectedIndex}
         label={format.t('schedule.priceChart', {
           min: formatPrice(format, Math.min(...pricesUahPerKWh)),

@@ -18,7 +18,7 @@ const HEIGHT = 164;
 const PLOT = { left: 22, rightInset: 7, bandTop: 20, top: 42, bottom: 142 };
 const BAR_GAP = 2;
 // Keeps the axis labels whole numbers on a day of very low prices.
-const MIN_SCALE_UAH_PER_KWH = 3;
+const MIN_SCALE_UAH_PER_KWH = 4;
 const ACTION_COLORS = { charge: 'chartCharge', discharge: 'chartDischarge' };
 
 function movesEnergy(slot) {
@@ -57,7 +57,7 @@ function PricePlot({ width, range, prices, slots, cursorMs, selectedStartMs }) {
     { min: range.startMs, max: range.endMs },
     { start: PLOT.left, end: right },
   );
-  const ticks = listRoundTicks(extent, 3).map(tick => ({
+  const ticks = listRoundTicks(extent, 4).map(tick => ({
     y: scaleY(tick),
     label: formatNumber(tick),
   }));

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ACTION_APPEARANCE } from '../../config/appearance';
 import useFormat from '../../hooks/useFormat';
 import useSite from '../../hooks/useSite';
-import { describeSlotAction } from '../../utils/slotText';
-import { joinParts } from '../../utils/text';
+import { summarizeSlot } from '../../utils/slotText';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SlotStatusChip from './SlotStatusChip';
@@ -13,12 +12,6 @@ export default function SlotList({ slots }) {
   const navigation = useNavigation();
   const site = useSite();
 
-  function describeSlot(slot) {
-    const origin = slot.origin === 'user' && format.t('schedule.yours');
-    const detail = slot.energyKWh > 0 ? format.formatEnergy(slot.energyKWh) : origin;
-    return joinParts(describeSlotAction(format, slot, site), detail);
-  }
-
   return (
     <RowGroup>
       {slots.map(slot => (
@@ -26,7 +19,7 @@ export default function SlotList({ slots }) {
           key={slot.id}
           {...ACTION_APPEARANCE[slot.action]}
           title={format.formatTimeRange(slot.start, slot.end)}
-          subtitle={describeSlot(slot)}
+          subtitle={summarizeSlot(format, slot, site)}
           trailing={<SlotStatusChip status={slot.status} />}
           onPress={() => navigation.navigate('SlotDetail', { slotId: slot.id })}
         />

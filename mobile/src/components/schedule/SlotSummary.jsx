@@ -54,7 +54,9 @@ function EnergyRows({ slot }) {
 export default function SlotSummary({ slot }) {
   const format = useFormat();
   const { t, formatDay, formatDuration, formatTimeRange } = format;
-  const power = describeSlotPower(format, slot, useSite());
+  const site = useSite();
+  const power = describeSlotPower(format, slot, site);
+  const followsLoad = slot.action === 'discharge' && !site.exportAllowed;
   const result = describeSlotResult(format, slot);
   const { startMs, endMs } = toRange(slot);
 
@@ -84,6 +86,11 @@ export default function SlotSummary({ slot }) {
         />
       </RowGroup>
       {slot.action !== 'idle' && <EnergyRows slot={slot} />}
+      {followsLoad && isSlotActive(slot) && (
+        <Typography variant="caption" color="muted" align="center">
+          {t('schedule.detail.followsLoad')}
+        </Typography>
+      )}
     </>
   );
 }
