@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { waitUntil } from '@komora/backend/__tests__/support/concurrency.js';
+import { bumpGatewayConfig } from '@komora/backend/src/repositories/gatewayConfigRepository.js';
+import { MINUTE_MS } from '@komora/domain/time';
 import { startChargingStack, startFaultStack } from './support/faultStack.js';
 import { CHARGE_COMMAND } from './support/ownerClient.js';
 
@@ -46,5 +48,57 @@ describe('during a manual charge', () => {
     const { gateway, getDirection } = await startChargingStack(t);
     assert.equal(await gateway.kill('SIGTERM'), 0);
     assert.notEqual(getDirection(), 'charge');
+  });
+});
+
+/** Inserts the slot directly, because the API accepts only slots that start in the future. */
+async function startChargeSlot({ app, context, site }) {
+  await app.runCommand({ type: 'setMode', mode: 'arbitrage' });
+  await context.pool.query(
+    `INSERT INTO slots (site_id, starts_at, ends_at, action, power_kw, origin)
+     VALUES ($1, now(), now() + interval '15 minutes', 'charge', 3, 'user')`,
+    [site.id],
+  );
+  await bumpGatewayConfig(context.pool, [site.id]);
+  return app.waitForTelemetry(({ powerKW }) => powerKW > 0);
+}
+
+async function findFinishedSlot({ pool }) {
+  const { rows } = await pool.query(
+    "SELECT status, result_code AS reason FROM slots WHERE status NOT IN ('planned', 'running')",
+  );
+  return rows[0];
+}
+
+it('a gateway killed in the middle of a slot, without internet', async t => {
+  const stack = await startFaultStack(t, { driver: 'victron-gx' });
+  const { context, gateway, simulator, uplink, getDirection } = stack;
+  await startChargeSlot(stack);
+  uplink.setLinkState('cut');
+  await gateway.kill();
+  await gateway.restart();
+
+  await t.test('continues the slot after a restart', () => {
+    assert.equal(getDirection(), 'charge');
+  });
+
+  await t.test('still stops at the temperature limit', async () => {
+    simulator.setState({ tempC: 47 });
+    assert.ok(await waitUntil(() => getDirection() === 'idle'));
+  });
+
+  await gateway.kill();
+  simulator.setState({ tempC: 22 });
+  stack.setGatewayClockOffset(16 * MINUTE_MS);
+  await gateway.restart();
+
+  await t.test('does not resume the slot after its end', () => {
+    assert.equal(getDirection(), 'idle');
+  });
+
+  await t.test('reports the interruption after reconnection', async () => {
+    uplink.setLinkState('open');
+    const slot = await waitUntil(() => findFinishedSlot(context));
+    assert.deepEqual(slot, { status: 'failed', reason: 'GATEWAY_OFFLINE' });
   });
 });

@@ -55,8 +55,6 @@ export function createOwnerClient({ getBackendUrl, owner, site }) {
   }
 
   return {
-    sendRequest,
-    waitForReply,
     postCommand,
     waitForResolution,
     runCommand: async fields => waitForResolution(await postCommand(fields)),
