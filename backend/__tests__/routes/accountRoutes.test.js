@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { DAY_MS, toIsoString } from '@komora/domain/time';
+import { enqueueJob } from '../../src/repositories/jobRepository.js';
 import { findSite } from '../../src/repositories/siteRepository.js';
-import { eraseDueAccounts, findUserByLogin } from '../../src/services/accountService.js';
+import { findUserByLogin } from '../../src/services/accountService.js';
 import { pruneSessions, SESSION_IDLE_TIMEOUT_MS } from '../../src/services/deviceSessionService.js';
 import { setMemberRole } from '../../src/services/memberService.js';
 import { createSite } from '../../src/services/siteService.js';
@@ -14,7 +15,7 @@ import { startTestBackend } from '../support/testBackend.js';
 
 const NEW_PASSWORD = 'new-test-password';
 
-const { context, clock, request, requestAs, stop } = await startTestBackend();
+const { context, clock, request, requestAs, runQueuedJobs, stop } = await startTestBackend();
 after(stop);
 
 async function createSignedInAccount() {
@@ -135,9 +136,10 @@ describe('account deletion', () => {
     return { user, site, scheduledFor: body.deletionScheduledFor };
   }
 
-  function runErasureAfter(delayMs) {
+  async function runErasureAfter(delayMs) {
     clock.advance(delayMs);
-    return eraseDueAccounts(context);
+    await enqueueJob(context.pool, 'eraseDueAccounts');
+    await runQueuedJobs();
   }
 
   it('requires the password', async () => {

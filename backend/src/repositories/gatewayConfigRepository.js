@@ -4,7 +4,7 @@ export function getGatewayTopic(siteId) {
   return `gateway:${siteId}`;
 }
 
-/** Has the long polls of the gateways of `siteIds` look for news once the transaction commits. */
+/** Has the long polls of the gateways of `siteIds` query again once the transaction commits. */
 export function wakeGateways(db, siteIds) {
   return publishTopics(db, siteIds.map(getGatewayTopic));
 }

@@ -24,9 +24,16 @@ function pickCommandFields(command) {
   return Object.fromEntries(fieldNames.map(name => [name, command[name]]));
 }
 
+function isSameCommand(first, second) {
+  return (
+    first.siteId === second.siteId &&
+    isDeepStrictEqual(pickCommandFields(first), pickCommandFields(second))
+  );
+}
+
 function calculateExpiryMs(requestedExpiresAt, nowMs) {
   const requestedMs = requestedExpiresAt ? Date.parse(requestedExpiresAt) : Infinity;
-  if (!(requestedMs > nowMs)) {
+  if (Number.isNaN(requestedMs) || requestedMs <= nowMs) {
     throw new RequestError(422, 'COMMAND_EXPIRED', `expiresAt ${requestedExpiresAt} has passed`);
   }
   return Math.min(requestedMs, nowMs + COMMAND_TIMEOUT_MS);
@@ -38,20 +45,14 @@ async function findStoredCommand({ pool, clock }, { siteId, command }) {
     commandId: command.id,
     nowMs: clock.now(),
   });
-  if (
-    stored &&
-    !(stored.siteId === siteId && isDeepStrictEqual(pickCommandFields(stored), command))
-  ) {
-    throw new RequestError(
-      409,
-      'COMMAND_ID_CONFLICT',
-      `id ${command.id} belongs to another command`,
-    );
+  if (stored && !isSameCommand(stored, { ...command, siteId })) {
+    const message = `id ${command.id} belongs to another command`;
+    throw new RequestError(409, 'COMMAND_ID_CONFLICT', message);
   }
   return stored;
 }
 
-async function validateAndInsert(context, { siteId, userId, command, expiresAt }) {
+async function insertValidCommand(context, { siteId, userId, command, expiresAt }) {
   const site = await getSite(context, { siteId });
   const telemetry = await getLatestTelemetry(context, { siteId });
   const nowMs = context.clock.now();
@@ -83,7 +84,7 @@ export async function createCommand(context, { siteId, userId, request }) {
   }
 
   const { expiresAt } = request;
-  const isNew = await validateAndInsert(context, { siteId, userId, command, expiresAt });
+  const isNew = await insertValidCommand(context, { siteId, userId, command, expiresAt });
   // Also finds the command if a concurrent repeat inserted it first.
   const storedCommand = await findStoredCommand(context, { siteId, command });
   if (!storedCommand) {
