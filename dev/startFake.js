@@ -1,14 +1,13 @@
 import { startFakeApi } from './fake-api/startFakeApi.js';
 import { startPreview } from './preview/startPreview.js';
+import { readFreePort } from './stack/readFreePort.js';
 import { TEST_LOGINS } from './testLogins.js';
 
-const { API_PORT = 3000, PREVIEW_PORT = 5173 } = process.env;
-
-const fakeApi = await startFakeApi({ port: Number(API_PORT) });
+const fakeApi = await startFakeApi({ port: await readFreePort(process.env, 'API_PORT', 3000) });
 const preview = await startPreview({
   apiUrl: fakeApi.url,
   scenarioUrl: fakeApi.url,
-  port: Number(PREVIEW_PORT),
+  port: await readFreePort(process.env, 'PREVIEW_PORT', 5173),
 });
 
 console.log(`Preview: ${preview.url}\nFake API: ${fakeApi.url}`);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, describe, it } from 'node:test';
 import { createFakeClock } from '@komora/backend/__tests__/support/fakeClock.js';
+import { operations } from '@komora/backend/__tests__/support/openApiOperations.js';
 import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
 import { HOME_SITE_ID } from '../../fake-api/fixtures.js';
 import { startFakeApi } from '../../fake-api/startFakeApi.js';
@@ -59,6 +60,24 @@ beforeEach(async () => {
 after(fakeApi.close);
 
 describe('contract', () => {
+  const appOperations = operations.filter(
+    ({ accessRule }) => !['public', 'gateway'].includes(accessRule),
+  );
+  for (const { title, method, path, exampleQuery, exampleBody } of appOperations) {
+    const sitePath = path.replace('{siteId}', HOME_SITE_ID);
+    if (sitePath.includes('{')) {
+      continue;
+    }
+    it(`serves the example of ${title}`, async () => {
+      const url = `${sitePath}?${new URLSearchParams(exampleQuery)}`;
+
+      const { status } = await sendRequest(method.toUpperCase(), url, exampleBody);
+
+      // An example can violate a rule in the fixtures' state.
+      assert.ok(status < 300 || [409, 422].includes(status), `Unexpected status ${status}`);
+    });
+  }
+
   it('answers within openapi.yaml after every scenario', async () => {
     for (const { id } of await getBody('/scenarios')) {
       assert.equal((await runScenario(id)).status, 204, id);

@@ -135,8 +135,9 @@ export function createLocalNotifications({ cacheStorage }) {
     maxScheduledCount: 50,
     getPermission,
     async requestPermission() {
-      await notifee.requestPermission();
+      // Stored first: closing Android's prompt resumes the app, which reads the permission again.
       await cacheStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      await notifee.requestPermission();
       return getPermission();
     },
     // Notifee's openNotificationSettings does nothing on iOS.

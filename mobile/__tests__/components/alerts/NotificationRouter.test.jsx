@@ -105,6 +105,18 @@ describe('tapping a notification', () => {
   });
 });
 
+describe('launch', () => {
+  it("creates the notification channels in the app's language", async () => {
+    const platform = createFakePlatform({ deviceLocale: { getLanguageCode: () => 'uk' } });
+    const configureChannels = jest.spyOn(platform.localNotifications, 'configureChannels');
+
+    await createRuntime(platform).restoration;
+
+    const [getChannelName] = configureChannels.mock.lastCall;
+    expect(getChannelName('lowSoc')).toBe('Низький заряд');
+  });
+});
+
 describe('sign-out', () => {
   it('cancels displayed and scheduled notifications', async () => {
     const { platform, store } = await renderWithPush(buildAlarm());

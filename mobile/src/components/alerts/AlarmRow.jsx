@@ -29,7 +29,7 @@ function AlarmRow({ alarm, isFirstOfDay, isLastOfDay, showSiteName }) {
 
   const accessory = (
     <View style={styles.accessory}>
-      <Typography variant="caption" color="muted" numeric>
+      <Typography variant="caption" color="muted" numeric maxFontSizeMultiplier={1.3}>
         {formatTime(alarm.ts)}
       </Typography>
       {alarm.acknowledged ? (

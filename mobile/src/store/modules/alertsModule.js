@@ -1,4 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { getTranslator } from '../../i18n';
 import {
   alarmPageResource,
@@ -26,6 +25,7 @@ function selectIsLocaleOutdated(state) {
   );
 }
 
+/** Also creates the channels: every launch, headless too, begins by applying the language. */
 function nameChannels({ payload: language }, { extra }) {
   const t = getTranslator(language);
   return extra.localNotifications.configureChannels(channelId => t(`alerts.channels.${channelId}`));
@@ -45,7 +45,8 @@ export default {
     { actionCreator: signedOut, effect: stopNotifications },
     { actionCreator: languageChanged, effect: nameChannels },
     {
-      matcher: isAnyOf(signedIn, appStateChanged),
+      predicate: action =>
+        signedIn.match(action) || (appStateChanged.match(action) && action.payload === 'active'),
       effect: (_action, { dispatch }) => dispatch(refreshNotificationPermission()),
     },
     {
