@@ -1,14 +1,22 @@
 import loadHighs from 'highs';
 
-// Presolve takes longer than it saves on models of this size.
-const SOLVER_OPTIONS = { output_flag: false, presolve: 'off', mip_rel_gap: 0, time_limit: 10 };
+const SOLVER_OPTIONS = {
+  output_flag: false,
+  // Presolve takes longer than it saves on models of this size.
+  presolve: 'off',
+  // Penalties can dominate the objective, so a relative gap would hide the whole saving.
+  mip_rel_gap: 0,
+  mip_abs_gap: 0.01,
+  // In seconds. The solver blocks the worker's event loop.
+  time_limit: 2,
+};
 
 let highsPromise;
 
 /**
  * Creates a minimisation problem. `addVariable` returns the variable's index, a constraint's
  * `terms` are `[coefficient, variableIndex]` pairs, and `solveProgramme` resolves to the optimal
- * value at each index.
+ * value at each index, or to the best values found within the time limit.
  */
 export function createLinearProgramme() {
   const variables = [];
@@ -45,8 +53,8 @@ export function createLinearProgramme() {
       model.options.set(SOLVER_OPTIONS);
       populateModel(model, highs.constants);
       const { modelStatus } = model.run();
-      if (modelStatus !== highs.constants.modelStatus.optimal) {
-        throw new Error(`HiGHS found no optimum: modelStatus is ${modelStatus}`);
+      if (model.info.get('primal_solution_status') !== highs.constants.solutionStatus.feasible) {
+        throw new Error(`HiGHS found no solution: modelStatus is ${modelStatus}`);
       }
       return model.getSolution().colValue;
     } finally {

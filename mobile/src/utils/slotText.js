@@ -38,7 +38,7 @@ export function formatPrice({ t, formatNumber }, priceUahPerKWh) {
 
 export function describePlanReason(format, { code, params }) {
   return format.t([`schedule.planReasons.${code}`, 'schedule.planReasons.UNKNOWN'], {
-    price: formatPrice(format, params.priceUahPerKWh),
+    price: format.formatMoney(params.priceUahPerKWh),
     time: params.outageStart && format.formatTime(params.outageStart),
   });
 }

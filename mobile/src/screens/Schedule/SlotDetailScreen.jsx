@@ -1,6 +1,7 @@
 import { validateSlotEditable } from '@komora/domain/slots';
 import { getLocalDate } from '@komora/domain/time';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import EmptyState from '../../components/common/EmptyState';
@@ -31,18 +32,22 @@ function SlotActions({ slot, isDeleting, onDelete }) {
 
   return (
     <>
-      <Button
-        label={t('schedule.detail.edit')}
-        disabled={!canEditSlots}
-        onPress={() => setOpenSheet('edit')}
-      />
-      <Button
-        variant="dangerTonal"
-        label={t('schedule.detail.delete')}
-        loading={isDeleting}
-        disabled={!canEditSlots}
-        onPress={() => setOpenSheet('delete')}
-      />
+      <View style={styles.buttons}>
+        <Button
+          variant="dangerTonal"
+          label={t('schedule.detail.delete')}
+          loading={isDeleting}
+          disabled={!canEditSlots}
+          onPress={() => setOpenSheet('delete')}
+          style={styles.button}
+        />
+        <Button
+          label={t('schedule.detail.edit')}
+          disabled={!canEditSlots}
+          onPress={() => setOpenSheet('edit')}
+          style={styles.button}
+        />
+      </View>
       <SlotSheet
         visible={openSheet === 'edit'}
         slot={slot}
@@ -110,3 +115,8 @@ export default function SlotDetailScreen({ navigation, route }) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+});
