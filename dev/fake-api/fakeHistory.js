@@ -5,12 +5,14 @@ import { simulateHistory } from '../simulator/simulateHistory.js';
 import { getTelemetry } from './fakeBattery.js';
 
 const LIVE_SAMPLE_INTERVAL_MS = 30 * SECOND_MS;
+const CELL_SPREAD_C = 3;
 
 /** Replaces the site's samples with a simulated month that ends at the battery's present state. */
 export function resetSamples(state, site, { transitionMs } = {}) {
   const battery = state.batteries[site.id];
   const endMs = battery.updatedAtMs;
-  const readings = simulateHistory({ site, endMs, finalState: battery, transitionMs });
+  const finalState = { ...battery, cellSpreadC: CELL_SPREAD_C };
+  const readings = simulateHistory({ site, endMs, finalState, transitionMs });
   const timesMs = readings.map(reading => Date.parse(reading.ts));
   state.samplesBySite[site.id] = readings.map((reading, index) => ({
     reading,

@@ -77,8 +77,8 @@ function listSampleTimesMs(endMs) {
 
 /**
  * Returns 30 days of readings for a site that charges twice a day and has rotating outages. Over
- * the last `transitionMs` they converge on `finalState` (`{socPct, tempC}`), so that live readings
- * continue them without a step.
+ * the last `transitionMs` they converge on `finalState` (`{socPct, tempC, cellSpreadC}`), so that
+ * live readings continue them without a step.
  */
 export function simulateHistory({ site, endMs, finalState, transitionMs = 8 * HOUR_MS }) {
   const { capacityKWh, maxPowerKW, timezone } = site;
@@ -87,7 +87,11 @@ export function simulateHistory({ site, endMs, finalState, transitionMs = 8 * HO
   const utcOffsetMs = getUtcOffsetMs(endMs, timezone);
   const timesMs = listSampleTimesMs(endMs);
 
-  let lastState = createBatteryState({ capacityKWh, maxPowerKW });
+  let lastState = createBatteryState({
+    capacityKWh,
+    maxPowerKW,
+    cellSpreadC: finalState.cellSpreadC,
+  });
   const states = timesMs.map((timeMs, index) => {
     lastState = stepDailyRoutine(lastState, {
       localTimeMs: timeMs + utcOffsetMs,

@@ -41,6 +41,18 @@ export function summarizeSeries(points, fields) {
   };
 }
 
+/** Merges a run of consecutive points into equal groups of at most `maxGroupSize` points. */
+export function mergePoints(run, fields, maxGroupSize) {
+  const groupCount = Math.ceil(run.length / maxGroupSize);
+  const getOffset = groupIndex => Math.round((groupIndex * run.length) / groupCount);
+  return Array.from({ length: groupCount }, (_, groupIndex) => {
+    const group = run.slice(getOffset(groupIndex), getOffset(groupIndex + 1));
+    const { min, mean, max } = summarizeSeries(group, fields);
+    const middleMs = sumField(group, 'middleMs') / group.length;
+    return { middleMs, [fields.min]: min, [fields.mean]: mean, [fields.max]: max };
+  });
+}
+
 /**
  * Lists the `{startMs, endMs}` periods without grid. A bucket records only how long the grid was
  * off, so that time is placed next to the neighbouring bucket in which the outage continues.

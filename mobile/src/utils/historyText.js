@@ -1,12 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
+import { capitalizeText } from './alarmText';
 import { sumField, summarizeSeries } from './historySeries';
 import { joinParts } from './text';
 
 const MAX_INSTANT_BUCKET_MS = 5 * MINUTE_MS;
-
-export function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function listStatistics({ t, formatNumber }, { points, series }) {
   const summary = summarizeSeries(points, series.fields);
@@ -45,8 +42,16 @@ export function buildBucketReadout(format, { bucket, series }) {
   const detail = point
     ? `${formatSignedNumber(point.powerKW, 1)} ${t('common.units.kW')}`
     : t('history.noData');
+  const outageSymbol = { icon: 'transmission-tower-off', label: t('history.gridOff') };
   return {
     caption: joinParts(describeBucketTime(format, bucket), detail),
+    symbol: point?.outageSeconds > 0 ? outageSymbol : null,
     statistics: listStatistics(format, { points: point ? [point] : [], series }),
   };
+}
+
+/** Returns the text of a readout as one sentence for screen readers. */
+export function describeReadout({ caption, symbol, statistics }) {
+  const parts = statistics.map(({ label, value, unit }) => `${label} ${value} ${unit}`);
+  return `${joinParts(caption, symbol?.label)}: ${parts.join(', ')}`;
 }

@@ -1,10 +1,17 @@
 import { listRecentDates } from '@komora/domain/history';
 import { MINUTE_MS, toInstantMs } from '@komora/domain/time';
+import dayjs from 'dayjs';
+import 'dayjs/locale/uk';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const TICK_HOURS = [0, 6, 12, 18];
 // Days before today that get a label, chosen to keep clear of the label at the end of the axis.
 const TICK_DAY_OFFSETS = { '7d': [6, 4, 2], '30d': [28, 21, 14, 7] };
+
+/** Formats a YYYY-MM-DD date without its year, for which an axis has no room. */
+export function formatAxisDate(date, language) {
+  return dayjs(date).locale(language).format('D MMM');
+}
 
 function listClockTimesMs({ range, startMs, endMs }, timezone) {
   if (range === '1h') {
@@ -17,7 +24,7 @@ function listClockTimesMs({ range, startMs, endMs }, timezone) {
 }
 
 /** Lists the `{timeMs, label}` ticks of a history period, at round times of the site's clock. */
-export function listTimeTicks(history, { timezone, formatTime, formatDate }) {
+export function listTimeTicks(history, { timezone, language, formatTime }) {
   const dayOffsets = TICK_DAY_OFFSETS[history.range];
   if (!dayOffsets) {
     return listClockTimesMs(history, timezone).map(timeMs => ({
@@ -28,6 +35,6 @@ export function listTimeTicks(history, { timezone, formatTime, formatDate }) {
   const dates = listRecentDates(dayOffsets[0] + 1, history.endMs, timezone).reverse();
   return dayOffsets.map(offset => ({
     timeMs: toInstantMs(dates[offset], 0, timezone),
-    label: formatDate(dates[offset]),
+    label: formatAxisDate(dates[offset], language),
   }));
 }

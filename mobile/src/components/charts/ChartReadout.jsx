@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
 import Measurement from '../common/Measurement';
 import Typography from '../common/Typography';
 
 /**
  * The figures of a chart's period or of its selection, above the chart so that a finger does not
- * cover them. `statistics` is `[{label, value, unit}]`; `onClear` is given while there is a selection.
+ * cover them. `statistics` is `[{label, value, unit}]` and `symbol` is an optional `{icon, label}`.
+ * `onClear` is given while there is a selection.
  */
-export default function ChartReadout({ caption, statistics, onClear }) {
+export default function ChartReadout({ caption, symbol, statistics, onClear }) {
   const { t } = useTranslation();
   return (
     <View style={styles.readout}>
       <View style={styles.header}>
+        {symbol && <Icon name={symbol.icon} size={15} color="accent" />}
         <Typography
           variant="caption"
           weight="semibold"
@@ -46,16 +49,10 @@ export default function ChartReadout({ caption, statistics, onClear }) {
   );
 }
 
-/** Returns the text of a readout as one sentence for screen readers. */
-export function describeReadout({ caption, statistics }) {
-  const parts = statistics.map(({ label, value, unit }) => `${label} ${value} ${unit}`);
-  return `${caption}: ${parts.join(', ')}`;
-}
-
 const styles = StyleSheet.create({
   readout: { gap: 4 },
   // Keeps the overhanging clear button above the statistics.
-  header: { alignItems: 'center', flexDirection: 'row', zIndex: 1 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 2, zIndex: 1 },
   caption: { flex: 1 },
   clearButton: { marginHorizontal: -12, marginVertical: -14 },
   statistics: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },

@@ -1,13 +1,12 @@
 import { Path } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
-import { buildBandPath, buildLinePath, splitAtGaps } from '../../utils/chartPath';
+import { buildBandPath, buildLinePath } from '../../utils/chartPath';
 
 export const BAND_OPACITY = 0.25;
 
-/** Draws the mean of a series as a line over its minimum to maximum band. Gaps stay open. */
-export default function SeriesPlot({ history, fields, layout: { scaleX, scaleY } }) {
+/** Draws each of `runs` as a line of means over a minimum to maximum band. */
+export default function SeriesPlot({ runs, fields, layout: { scaleX, scaleY }, lineWidth = 2.25 }) {
   const colors = useColors();
-  const runs = splitAtGaps(history, fields.mean);
   const accessors = {
     getX: point => scaleX(point.middleMs),
     getY: point => scaleY(point[fields.mean]),
@@ -31,7 +30,7 @@ export default function SeriesPlot({ history, fields, layout: { scaleX, scaleY }
         stroke={colors.accent}
         strokeLinecap="round"
         strokeLinejoin="round"
-        strokeWidth={history.range === '30d' ? 1.25 : 2}
+        strokeWidth={lineWidth}
       />
     </>
   );

@@ -4,10 +4,10 @@ import Svg from 'react-native-svg';
 import useFormat from '../../hooks/useFormat';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useSelectedBucket from '../../hooks/useSelectedBucket';
-import { buildBucketReadout, buildPeriodReadout } from '../../utils/historyText';
+import { buildBucketReadout, buildPeriodReadout, describeReadout } from '../../utils/historyText';
 import ChartCursor from './ChartCursor';
 import ChartLegend from './ChartLegend';
-import ChartReadout, { describeReadout } from './ChartReadout';
+import ChartReadout from './ChartReadout';
 import PowerPlot from './PowerPlot';
 import ScrubArea from './ScrubArea';
 import TimeAxis from './TimeAxis';
@@ -28,8 +28,8 @@ const MemoizedPlots = memo(Plots);
 
 /**
  * One series above battery power on a shared time axis, with a readout and scrubbing. `series` is
- * `{name, fields, unit, digitCount, legendEntry}`. `ValuePlot` draws the upper panel, whose values
- * span `extent`.
+ * `{name, fields, unit, digitCount, legendEntry, showsOutages?}`. `ValuePlot` draws the upper
+ * panel, whose values span `extent`.
  */
 export default function TimeSeriesChart({ history, isCurrent, series, extent, ValuePlot }) {
   const format = useFormat();

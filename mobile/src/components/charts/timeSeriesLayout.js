@@ -1,8 +1,8 @@
 import { createLinearScale } from '../../utils/chartScale';
 
-const AXIS_WIDTH = 34;
+const AXIS_WIDTH = 37;
 // Leaves room for the marker of the last point.
-const RIGHT_PADDING = 5;
+const RIGHT_PADDING = 6;
 
 export const VALUE_PANEL = { top: 6, bottom: 156 };
 export const POWER_PANEL = { top: 174, bottom: 218 };

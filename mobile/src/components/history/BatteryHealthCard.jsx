@@ -39,7 +39,7 @@ export default function BatteryHealthCard({ days }) {
         <Typography color="muted">{t('history.health.notReported')}</Typography>
       )}
       <RowGroup style={styles.rows}>
-        {reportedDays.length > 1 && (
+        {firstDay?.sohPct !== lastDay?.sohPct && (
           <ValueRow
             label={t('history.health.earlier', { date: formatDate(firstDay.date) })}
             value={formatPercent(firstDay.sohPct)}

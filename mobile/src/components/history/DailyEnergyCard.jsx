@@ -6,9 +6,10 @@ import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useNow from '../../hooks/useNow';
 import useSite from '../../hooks/useSite';
 import { sumField } from '../../utils/historySeries';
+import { describeReadout } from '../../utils/historyText';
 import { joinParts } from '../../utils/text';
 import ChartLegend from '../charts/ChartLegend';
-import ChartReadout, { describeReadout } from '../charts/ChartReadout';
+import ChartReadout from '../charts/ChartReadout';
 import ScrubArea from '../charts/ScrubArea';
 import Card from '../common/Card';
 import EnergyBars, { ENERGY_CHART } from './EnergyBars';
@@ -47,7 +48,7 @@ export default function DailyEnergyCard({ days: allDays, dayCount, cachedAtMs })
 
   const periodReadout = buildReadout(format, {
     caption: joinParts(
-      t(`history.periods.${dayCount}d`),
+      t('history.energy.since', { date: formatDate(dates[0]) }),
       cachedAtMs && t('history.cachedAt', { time: formatTimestamp(cachedAtMs) }),
     ),
     days,

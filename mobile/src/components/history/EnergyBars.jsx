@@ -1,11 +1,13 @@
 import Svg, { G, Rect } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
+import useLanguage from '../../hooks/useLanguage';
 import { createLinearScale, listRoundTicks } from '../../utils/chartScale';
+import { formatAxisDate } from '../../utils/timeTicks';
 import ChartLabel from '../charts/ChartLabel';
 import ValueAxis from '../charts/ValueAxis';
 
-export const ENERGY_CHART = { left: 34, top: 8, bottom: 132, labelY: 146, height: 154 };
+export const ENERGY_CHART = { left: 28, top: 8, bottom: 132, labelY: 146, height: 154 };
 
 const MIN_EXTENT_KWH = 4;
 const BAR_WIDTH_SHARE = 0.34;
@@ -18,7 +20,8 @@ const BARS = [
 /** Draws energy in and out for each of `dates`. A date that `days` lacks stays empty. */
 export default function EnergyBars({ dates, days, selectedDate, width }) {
   const colors = useColors();
-  const { formatDate, formatNumber } = useFormat();
+  const { formatNumber } = useFormat();
+  const { language } = useLanguage();
   const { left, top, bottom, labelY, height } = ENERGY_CHART;
   const energiesKWh = days.flatMap(day => [day.chargedKWh, day.dischargedKWh]);
   const extent = { min: 0, max: Math.max(MIN_EXTENT_KWH, ...energiesKWh) };
@@ -55,7 +58,7 @@ export default function EnergyBars({ dates, days, selectedDate, width }) {
       ))}
       {labelledDates.map(date => (
         <ChartLabel key={date} x={getX(date, 0.5)} y={labelY}>
-          {formatDate(date)}
+          {formatAxisDate(date, language)}
         </ChartLabel>
       ))}
     </Svg>

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@komora/domain/time';
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
-import { listOutagePeriods, SOC_FIELDS } from '../../utils/historySeries';
+import { splitAtGaps } from '../../utils/chartPath';
+import { listOutagePeriods, mergePoints, SOC_FIELDS } from '../../utils/historySeries';
 import SeriesPlot from '../charts/SeriesPlot';
 import TimeSeriesChart from '../charts/TimeSeriesChart';
 import { POWER_PANEL, VALUE_PANEL } from '../charts/timeSeriesLayout';
@@ -11,6 +13,14 @@ const SOC_EXTENT = { min: 0, max: 100 };
 const SOC_TICKS_PCT = [0, 25, 50, 75, 100];
 const OUTAGE_OPACITY = 0.16;
 const MIN_OUTAGE_WIDTH = 1.5;
+
+/** A month of charge cycles is too dense to read, so it is drawn as daily ranges and means. */
+function listSocRuns(history) {
+  const maxGroupSize = history.range === '30d' ? DAY_MS / history.bucketMs : 1;
+  return splitAtGaps(history, SOC_FIELDS.mean).map(run =>
+    mergePoints(run, SOC_FIELDS, maxGroupSize),
+  );
+}
 
 function SocPlot({ history, layout }) {
   const colors = useColors();
@@ -30,7 +40,7 @@ function SocPlot({ history, layout }) {
         />
       ))}
       <ValueAxis ticks={ticks} left={left} right={right} />
-      <SeriesPlot history={history} fields={SOC_FIELDS} layout={layout} />
+      <SeriesPlot runs={listSocRuns(history)} fields={SOC_FIELDS} layout={layout} />
     </>
   );
 }

@@ -5,10 +5,13 @@ import { TEMPERATURE_APPEARANCE } from '../../config/temperatureAppearance';
 import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
 import useSite from '../../hooks/useSite';
+import { splitAtGaps } from '../../utils/chartPath';
 import { summarizeSeries, TEMPERATURE_FIELDS } from '../../utils/historySeries';
 import { listTemperatureTicks } from '../../utils/temperatureScale';
 import SeriesPlot from '../charts/SeriesPlot';
 import ValueAxis from '../charts/ValueAxis';
+
+const DENSE_LINE_WIDTH = 1.25;
 
 function ZoneArea({ zone, layout: { left, right, extent, scaleY } }) {
   const colors = useColors();
@@ -22,36 +25,37 @@ function ZoneArea({ zone, layout: { left, right, extent, scaleY } }) {
       width={right - left}
       height={bottom - top}
       fill={colors[TONES[tone].background]}
-      fillOpacity={Math.sqrt(opacity)}
+      fillOpacity={opacity}
     />
   );
 }
 
-/** Marks an extreme that lies outside the normal zone, however short it was. */
-function ExtremeMarker({ point, tempC, thresholds, layout: { scaleX, scaleY } }) {
-  const colors = useColors();
-  const status = getTemperatureStatus({ tempC }, thresholds);
-  if (status === 'normal') {
-    return null;
+/** Lists the last reading, and each earlier extreme outside the normal zone, however short. */
+function listMarkers(points, thresholds) {
+  if (points.length === 0) {
+    return [];
   }
-  return (
-    <Circle
-      cx={scaleX(point.middleMs)}
-      cy={scaleY(tempC)}
-      r={4.5}
-      fill={colors[TEMPERATURE_APPEARANCE[status].color]}
-      stroke={colors.card}
-      strokeWidth={1.5}
-    />
+  const { min, minPoint, max, maxPoint } = summarizeSeries(points, TEMPERATURE_FIELDS);
+  const lastPoint = points[points.length - 1];
+  const lastReading = { cellTempMinC: lastPoint.tempMinC, cellTempMaxC: lastPoint.tempMaxC };
+  const buildMarker = (point, tempC, reading = { tempC }) => ({
+    point,
+    tempC,
+    status: getTemperatureStatus(reading, thresholds),
+  });
+  const extremeMarkers = [buildMarker(minPoint, min), buildMarker(maxPoint, max)].filter(
+    ({ point, status }) => point !== lastPoint && status !== 'normal',
   );
+  return [...extremeMarkers, buildMarker(lastPoint, lastPoint.tempC, lastReading)];
 }
 
-/** The upper panel of the temperature chart: zones, axis, series and extremes. */
+/** The upper panel of the temperature chart: zones, axis, series and markers. */
 export default function TemperaturePlot({ history, layout }) {
+  const colors = useColors();
   const { formatNumber } = useFormat();
   const { temperatureThresholds: thresholds } = useSite();
-  const { left, right, extent, scaleY } = layout;
-  const summary = summarizeSeries(history.points, TEMPERATURE_FIELDS);
+  const { left, right, extent, scaleX, scaleY } = layout;
+  const runs = splitAtGaps(history, TEMPERATURE_FIELDS.mean);
   const zones = listTemperatureZones(thresholds).filter(
     zone => zone.status !== 'normal' && zone.maxC > extent.min && zone.minC < extent.max,
   );
@@ -59,7 +63,6 @@ export default function TemperaturePlot({ history, layout }) {
     y: scaleY(tempC),
     label: `${formatNumber(tempC)}°`,
   }));
-  const markerProps = { thresholds, layout };
 
   return (
     <>
@@ -67,9 +70,23 @@ export default function TemperaturePlot({ history, layout }) {
         <ZoneArea key={zone.status} zone={zone} layout={layout} />
       ))}
       <ValueAxis ticks={ticks} left={left} right={right} />
-      <SeriesPlot history={history} fields={TEMPERATURE_FIELDS} layout={layout} />
-      {summary && <ExtremeMarker point={summary.minPoint} tempC={summary.min} {...markerProps} />}
-      {summary && <ExtremeMarker point={summary.maxPoint} tempC={summary.max} {...markerProps} />}
+      <SeriesPlot
+        runs={runs}
+        fields={TEMPERATURE_FIELDS}
+        layout={layout}
+        lineWidth={history.range === '30d' ? DENSE_LINE_WIDTH : undefined}
+      />
+      {listMarkers(runs.flat(), thresholds).map(({ point, tempC, status }, index) => (
+        <Circle
+          key={index}
+          cx={scaleX(point.middleMs)}
+          cy={scaleY(tempC)}
+          r={5}
+          fill={colors[TEMPERATURE_APPEARANCE[status].color]}
+          stroke={colors.card}
+          strokeWidth={1.5}
+        />
+      ))}
     </>
   );
 }
