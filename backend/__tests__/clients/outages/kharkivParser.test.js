@@ -40,6 +40,13 @@ describe('parseKharkivSchedule rows', () => {
     });
   }
 
+  it('rejects a row whose group is mistyped', () => {
+    assert.throws(
+      () => parsePosts(buildSchedulePost('1.1 10:00-11:00\n1,2 10:00-11:00')),
+      FORMAT_ERROR,
+    );
+  });
+
   it('reports no outages for a group that the post omits', () => {
     assert.equal(getDayStatus(parsePosts(buildSchedulePost('2.1 10:00-11:00'))), 'noOutages');
   });
@@ -68,6 +75,17 @@ describe('parseKharkivSchedule posts', () => {
     const text = buildKharkivScheduleText('Оновлено! 12 січня', '1.1 16:30-18:00');
     const schedule = parsePosts(buildSchedulePost(), ['2027-01-12T09:00', text]);
     assert.deepEqual(describeWindows(schedule), ['12 16:30/12 18:00 planned']);
+  });
+
+  it('accepts a revision of a post that had a typo', () => {
+    const text = buildKharkivScheduleText('Оновлено! 12 січня', '1.1 16:30-18:00');
+    const schedule = parsePosts(buildSchedulePost('1.1 16:30-'), ['2027-01-12T09:00', text]);
+    assert.equal(getDayStatus(schedule), 'scheduled');
+  });
+
+  it('keeps the schedule when a cancellation names particular groups', () => {
+    const post = ['2027-01-12T09:00', 'ГПВ для черги 5.2 скасовано'];
+    assert.equal(getDayStatus(parsePosts(buildSchedulePost(), post)), 'scheduled');
   });
 
   it('cancels outages until the stated time', () => {

@@ -44,7 +44,11 @@ function resolveDate(text, post, defaultDayOffset) {
   return date;
 }
 
-function parseRow([, groupList, description]) {
+function parseRow(line) {
+  const [, groupList, description] = ROW_PATTERN.exec(line) ?? [];
+  if (!groupList) {
+    throw createFormatError(`a row must begin with a group such as 3.1, received "${line}"`);
+  }
   const ranges = parseRowRanges(description, ROW_FORMAT);
   return groupList.match(/\d+\.\d/g).map(group => [group, ranges]);
 }
@@ -56,11 +60,14 @@ function parseScheduleAnnouncement(lines, post) {
   }
   const introduction = lines.slice(0, firstRowIndex).join(' ');
   const isEvening = toWallClock(post.postedAtMs, KYIV_TIME_ZONE).hour() >= EVENING_HOUR;
-  const rows = lines.map(line => ROW_PATTERN.exec(line)).filter(Boolean);
+  const rowLines = lines
+    .slice(firstRowIndex)
+    .filter(line => /^\d/.test(line) || ROW_PATTERN.test(line));
   return {
     type: 'schedule',
     date: resolveDate(introduction, post, isEvening && !/оновлен/i.test(introduction) ? 1 : 0),
-    rangesByGroup: new Map(rows.flatMap(parseRow)),
+    // Deferred, so that a typo in a post that was replaced or has expired blocks nothing.
+    parseRows: () => new Map(rowLines.flatMap(parseRow)),
   };
 }
 
@@ -104,7 +111,7 @@ export function parseAnnouncement(post) {
   if (EMERGENCY_PATTERN.test(headline) && IN_FORCE_PATTERN.test(headline)) {
     return { type: 'emergencyStart', notice: headline.replace(/^\P{L}+/u, '') };
   }
-  return HOURLY_SCHEDULE_PATTERN.test(headline) && CANCELLED_PATTERN.test(headline)
-    ? parseCancellation(headline, post)
-    : null;
+  const isCancellation = HOURLY_SCHEDULE_PATTERN.test(headline) && CANCELLED_PATTERN.test(headline);
+  // A cancellation for some groups must not clear the schedule of all.
+  return isCancellation && !/черг/i.test(headline) ? parseCancellation(headline, post) : null;
 }

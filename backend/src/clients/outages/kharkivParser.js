@@ -24,51 +24,54 @@ function subtractRange(ranges, cancelledRange) {
     .filter(({ startMinute, endMinute }) => startMinute < endMinute);
 }
 
-function applyCancellation(rowsByDate, { date, range, coversWholeDay }) {
-  if (rowsByDate.has(date) || coversWholeDay) {
-    const rows = [...(rowsByDate.get(date) ?? [])];
-    rowsByDate.set(
-      date,
-      new Map(rows.map(([group, ranges]) => [group, subtractRange(ranges, range)])),
-    );
-  }
-}
-
-/** Applies `posts` in order: a later schedule replaces an earlier one of the same date. */
+/** Applies `posts` in order: a schedule replaces all that was said about its date before. */
 function replayPosts(posts) {
-  const rowsByDate = new Map();
+  const planByDate = new Map();
   let emergency = null;
   for (const post of posts) {
-    const announcement = parseAnnouncement(post);
+    const { type, date, ...announcement } = parseAnnouncement(post) ?? {};
     const postDate = getLocalDate(post.postedAtMs, KYIV_TIME_ZONE);
-    if (announcement?.type === 'schedule') {
-      rowsByDate.set(announcement.date, announcement.rangesByGroup);
-      emergency = announcement.date === postDate ? null : emergency;
-    } else if (announcement?.type === 'cancellation') {
-      applyCancellation(rowsByDate, announcement);
-    } else if (announcement?.type === 'emergencyStart') {
+    if (type === 'schedule') {
+      planByDate.set(date, { parseRows: announcement.parseRows, cancelledRanges: [] });
+      emergency = date === postDate ? null : emergency;
+    } else if (type === 'cancellation' && announcement.coversWholeDay) {
+      planByDate.set(date, { parseRows: () => new Map(), cancelledRanges: [] });
+    } else if (type === 'cancellation') {
+      planByDate.get(date)?.cancelledRanges.push(announcement.range);
+    } else if (type === 'emergencyStart') {
       emergency = { date: postDate, startMs: post.postedAtMs, notice: announcement.notice };
-    } else if (announcement?.type === 'emergencyEnd') {
+    } else if (type === 'emergencyEnd') {
       emergency = null;
     }
   }
-  return { rowsByDate, emergency };
+  return { planByDate, emergency };
 }
 
 /** Builds the schedule from yesterday on, as the channel's `posts` stated it at `nowMs`. */
 export function buildKharkivSchedule(posts, { knownGroups = [], nowMs }) {
   const today = getLocalDate(nowMs, KYIV_TIME_ZONE);
   const oldestPostMs = getEarlierDayStartMs(nowMs, 2);
-  const { rowsByDate, emergency } = replayPosts(
+  const { planByDate, emergency } = replayPosts(
     posts.filter(({ postedAtMs }) => oldestPostMs <= postedAtMs && postedAtMs <= nowMs),
   );
-  const listedGroups = [...rowsByDate.values()].flatMap(rows => [...rows.keys()]);
-  const groups = [...new Set([...INITIAL_GROUPS, ...knownGroups, ...listedGroups])];
-  const days = [...rowsByDate]
+  const plans = [...planByDate]
     .filter(([date]) => date >= addDays(today, -1))
-    .flatMap(([date, rows]) =>
-      groups.map(group => buildDay({ group, date, ranges: rows.get(group) })),
-    );
+    .map(([date, { parseRows, cancelledRanges }]) => ({
+      date,
+      rows: parseRows(),
+      cancelledRanges,
+    }));
+  const listedGroups = plans.flatMap(({ rows }) => [...rows.keys()]);
+  const groups = [...new Set([...INITIAL_GROUPS, ...knownGroups, ...listedGroups])];
+  const days = plans.flatMap(({ date, rows, cancelledRanges }) =>
+    groups.map(group =>
+      buildDay({
+        group,
+        date,
+        ranges: cancelledRanges.reduce(subtractRange, rows.get(group) ?? []),
+      }),
+    ),
+  );
   const schedule = buildSchedule(days, { fallbackGroups: groups, nowMs });
 
   const isEmergency =
