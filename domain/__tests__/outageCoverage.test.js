@@ -98,6 +98,16 @@ describe('assessOutageCoverage', () => {
     assert.deepEqual(listStatuses({ site, telemetry: { mode: 'selfConsumption' } }), ['covered']);
   });
 
+  it('expects no charging from a gateway that only monitors', () => {
+    const telemetry = { socPct: 25, controlState: 'monitoringOnly' };
+    assert.deepEqual(listStatuses({ site: { chargeBeforeOutages: true }, telemetry }), ['short']);
+  });
+
+  it('ignores the mode of a gateway that only monitors', () => {
+    const telemetry = { mode: 'selfConsumption', powerKW: 0, controlState: 'monitoringOnly' };
+    assert.deepEqual(listStatuses({ telemetry }), ['covered']);
+  });
+
   it('allows for recharging between windows', () => {
     assert.deepEqual(listStatuses({ windows: TWO_WINDOWS }), ['covered', 'covered']);
   });

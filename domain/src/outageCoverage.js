@@ -1,5 +1,6 @@
 import { findCurrentWindow, listPlannedWindows, listRemainingWindows } from './outageWindows.js';
 import { forecastSoc } from './socForecast.js';
+import { getPowerDirection } from './telemetry.js';
 import { DAY_MS, getOverlapMs, MINUTE_MS, toRange } from './time.js';
 
 // Each function takes `inputs`: {site, telemetry, loadProfileKW, outages, slots, proposedAction}.
@@ -28,13 +29,18 @@ function listActions({ telemetry, slots = [], proposedAction }) {
   return [proposedAction, manualAction, ...(runsSlots ? pendingSlots : [])].filter(Boolean);
 }
 
-function getBaseMode(telemetry) {
-  return telemetry.runningAction?.priorMode ?? telemetry.mode;
+/** Without control the inverter follows its own settings, which only its present power hints at. */
+function getBaseMode({ controlState, mode, runningAction, gridOnline, powerKW }) {
+  if (controlState === 'enabled') {
+    return runningAction?.priorMode ?? mode;
+  }
+  return gridOnline && getPowerDirection(powerKW) === 'discharge' ? 'selfConsumption' : 'manual';
 }
 
 /** Forecasts with the grid off during `windows`. A grid loss outside the schedule never ends. */
 function forecastWithWindows(inputs, windows) {
-  const { telemetry, outages } = inputs;
+  const { site, telemetry, outages } = inputs;
+  const chargeBeforeOutages = site.chargeBeforeOutages && telemetry.controlState === 'enabled';
   const startMs = Date.parse(telemetry.ts);
   const outageRanges = windows.map(toRange);
   if (telemetry.gridOnline === false) {
@@ -45,6 +51,7 @@ function forecastWithWindows(inputs, windows) {
   return forecastSoc(
     {
       ...inputs,
+      site: { ...site, chargeBeforeOutages },
       telemetry: { ...telemetry, mode: getBaseMode(telemetry) },
       actions: listActions(inputs),
     },

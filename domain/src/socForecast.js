@@ -54,11 +54,11 @@ function getGridChange(battery, interval, { socPct, activeAction, reserveSocPct 
   const floorSocPct = isUserAction ? 0 : reserveSocPct;
   const { action, powerKW } = activeAction ?? getDefaultAction(battery, interval.loadKW);
 
+  if (Math.round(socPct) < Math.round(floorSocPct)) {
+    return getChargeChange(battery, interval, { powerKW: Infinity, limitSocPct: floorSocPct });
+  }
   if (action === 'charge') {
     return getChargeChange(battery, interval, { powerKW, limitSocPct: telemetry.socMax });
-  }
-  if (socPct < floorSocPct) {
-    return getChargeChange(battery, interval, { powerKW: Infinity, limitSocPct: floorSocPct });
   }
   if (action === 'discharge') {
     return getDischargeChange(battery, interval, {

@@ -43,6 +43,7 @@ export function buildTelemetry(overrides = {}) {
     chargeLimitKW: null,
     gridOnline: true,
     mode: 'manual',
+    controlState: 'enabled',
     runningAction: null,
     ...overrides,
   };

@@ -13,6 +13,8 @@ function describeWindow(format, window, { findCoverage, gridOnline, nowMs, timez
   const isUnderway = startMs <= nowMs || gridOnline === false;
   const isToday = getLocalDate(startMs, timezone) === getLocalDate(nowMs, timezone);
   const upcomingKey = isToday ? 'today' : 'tomorrow';
+  // The grid can stay on into a planned window.
+  const kind = isUnderway && gridOnline ? 'possible' : window.kind;
   const coverage = findCoverage(window);
 
   const timeDetail = {
@@ -29,9 +31,9 @@ function describeWindow(format, window, { findCoverage, gridOnline, nowMs, timez
     }),
   };
   return {
-    icon: WINDOW_ICONS[window.kind],
+    icon: WINDOW_ICONS[kind],
     tone: isUnderway ? 'warning' : 'primary',
-    title: t(`outages.next.${window.kind}.${isUnderway ? 'underway' : upcomingKey}`, {
+    title: t(`outages.next.${kind}.${isUnderway ? 'underway' : upcomingKey}`, {
       range: formatTimeRange(window.start, window.end),
       end: formatTime(window.end),
     }),

@@ -3,7 +3,7 @@ import { isOutageDataStale } from '@komora/domain/outageWindows';
 export const COVERAGE_APPEARANCE = {
   covered: { icon: 'check-circle', tone: 'success' },
   tight: { icon: 'alert', tone: 'warning' },
-  short: { icon: 'battery-alert-variant-outline', tone: 'error' },
+  short: { icon: 'alert-circle', tone: 'error' },
 };
 
 export const WINDOW_ICONS = { planned: 'transmission-tower-off', possible: 'help-circle-outline' };

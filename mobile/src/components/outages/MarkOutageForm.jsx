@@ -34,7 +34,7 @@ export default function MarkOutageForm({ markedWindows, onSaved }) {
   const { t, formatDateTime, formatDuration } = useFormat();
   const nowMs = useNow();
   const { timezone } = useSite();
-  const { addWindow, failureMessage, isConnected, isSaving } = useOutageSettings({
+  const { addWindow, failure, isConnected, isSaving } = useOutageSettings({
     showsToast: false,
   });
   const [draft, setDraft] = useState(() => buildInitialDraft(nowMs, timezone));
@@ -74,9 +74,7 @@ export default function MarkOutageForm({ markedWindows, onSaved }) {
           })}
         />
       )}
-      {failureMessage && (
-        <Banner tone="error" title={t('outages.saveFailed')} message={failureMessage} />
-      )}
+      {failure && <Banner tone="error" {...failure} />}
       <Button
         label={isConnected ? t('outages.marking.save') : t('common.connectToControl')}
         loading={isSaving}

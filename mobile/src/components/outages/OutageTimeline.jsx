@@ -14,7 +14,6 @@ const MARKER_WIDTH = 3;
 const HEIGHT = TRACK_HEIGHT + 2 * MARKER_OVERHANG;
 const TRACK_FRAME = { y: MARKER_OVERHANG, height: TRACK_HEIGHT };
 const HATCH_SPACING = 8;
-const PAST_OPACITY = 0.4;
 const TICK_HOURS = [0, 6, 12, 18, 24];
 const TICK_WIDTH = 18;
 
@@ -46,8 +45,7 @@ export default function OutageTimeline({ date, timezone, windows, nowMs, trackCo
           x={toX(startMs)}
           width={toX(endMs) - toX(startMs)}
           rx={Math.min(7, (toX(endMs) - toX(startMs)) / 3)}
-          fill={colors.chartOutage}
-          opacity={endMs <= nowMs ? PAST_OPACITY : 1}
+          fill={endMs <= nowMs ? colors.outline : colors.chartOutage}
         />
       ));
   }

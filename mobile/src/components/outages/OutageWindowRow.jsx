@@ -10,13 +10,20 @@ import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 import StatusChip from '../common/StatusChip';
 
-function describeTiming({ t, formatDuration }, { startMs, endMs }, { nowMs, timezone }) {
+function describeWindow({ t, formatDuration }, window, { nowMs, timezone }) {
+  const { startMs, endMs } = toRange(window);
   if (startMs <= nowMs) {
-    return t('outages.window.remaining', { duration: formatDuration(endMs - nowMs) });
+    return t(`outages.window.remaining.${window.kind}`, {
+      duration: formatDuration(endMs - nowMs),
+    });
   }
-  return getLocalDate(startMs, timezone) === getLocalDate(nowMs, timezone)
-    ? t('outages.window.startsIn', { duration: formatDuration(startMs - nowMs) })
-    : formatDuration(endMs - startMs);
+  const startsToday = getLocalDate(startMs, timezone) === getLocalDate(nowMs, timezone);
+  return joinParts(
+    t(`outages.window.${window.kind}`),
+    startsToday
+      ? t('outages.window.startsIn', { duration: formatDuration(startMs - nowMs) })
+      : formatDuration(endMs - startMs),
+  );
 }
 
 /** A window of the schedule or, if it has an `id`, one that the owner marked and can remove. */
@@ -34,10 +41,7 @@ export default function OutageWindowRow({ window, coverage }) {
       icon={WINDOW_ICONS[kind]}
       tone={Date.parse(start) <= nowMs ? 'warning' : 'primary'}
       title={range}
-      subtitle={joinParts(
-        t(`outages.window.${kind}`),
-        describeTiming(format, toRange(window), { nowMs, timezone }),
-      )}
+      subtitle={describeWindow(format, { start, end, kind }, { nowMs, timezone })}
       trailing={
         coverage && (
           <StatusChip

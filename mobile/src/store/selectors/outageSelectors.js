@@ -9,6 +9,7 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import isDeepEqual from 'fast-deep-equal';
 import { prefsResource } from '../resources/alarmResources';
 import { loadProfileResource, siteOutagesResource } from '../resources/outageResources';
+import { slotsResource } from '../resources/scheduleResources';
 import { selectSite, selectSites } from './siteSelectors';
 import { selectTelemetry } from './telemetrySelectors';
 
@@ -44,12 +45,14 @@ export const selectForecastInputs = createStableSelector(
     selectTelemetry,
     selectSiteData(loadProfileResource),
     selectSiteData(siteOutagesResource),
+    selectSiteData(slotsResource),
   ],
-  (site, telemetry, loadProfile, outages) => ({
+  (site, telemetry, loadProfile, outages, slots) => ({
     site,
     telemetry,
     loadProfileKW: loadProfile?.loadProfileKW,
     outages: outages ?? { windows: [] },
+    slots,
   }),
 );
 

@@ -12,15 +12,18 @@ import {
   siteOutagesResource,
   submittedReminderIdsResource,
 } from '../resources/outageResources';
+import { slotsResource } from '../resources/scheduleResources';
 import { telemetryResource } from '../resources/siteResources';
 import { selectLowSocEstimate, selectReminderSites } from '../selectors/outageSelectors';
 import { selectSite } from '../selectors/siteSelectors';
-import { selectLiveStatus } from '../selectors/telemetrySelectors';
+import { selectLiveStatus, selectTelemetry } from '../selectors/telemetrySelectors';
 import { selectIsForeground } from '../slices/connectionSlice';
 import { selectLanguage } from '../slices/languageSlice';
 import { getServerNowMs, selectNowMs } from '../slices/timeSlice';
 
 const LOAD_PROFILE_MAX_AGE_MS = 6 * HOUR_MS;
+// Each reply shifts the estimate of server time slightly, which must not repeat a reminder.
+const CLOCK_JITTER_MS = MINUTE_MS;
 const LOW_SOC_HANDOVER_MS = 5 * MINUTE_MS;
 
 const lastSyncByAdapter = new WeakMap();
@@ -69,7 +72,9 @@ function syncReminders() {
     await Promise.all(obsoleteIds.map(id => localNotifications.cancel(id)));
 
     const wasDelivered = ({ id, fireAtMs }) =>
-      fireAtMs <= clock.now() && submittedIds.includes(id) && !pendingIds.includes(id);
+      fireAtMs <= clock.now() + CLOCK_JITTER_MS &&
+      submittedIds.includes(id) &&
+      !pendingIds.includes(id);
     // Pending reminders are submitted again, which repairs them after travel or a permission change.
     await Promise.all(
       notifications
@@ -136,11 +141,13 @@ export function refreshOutageNotifications() {
     if (!site) {
       return;
     }
+    const runsSlots = selectTelemetry(getState())?.mode === 'arbitrage';
     await Promise.all([
       dispatch(siteOutagesResource.fetchData(site.id)),
       dispatch(refreshReminderOutages(0)),
       dispatch(telemetryResource.fetchData(site.id)),
       dispatch(loadProfileResource.fetchIfOutdated(site.id, LOAD_PROFILE_MAX_AGE_MS)),
+      runsSlots && dispatch(slotsResource.fetchData(site.id)),
     ]);
     await dispatch(syncOutageNotifications());
   };
