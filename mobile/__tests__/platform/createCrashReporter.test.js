@@ -22,6 +22,12 @@ async function readSentEvent() {
   return JSON.parse(eventLine);
 }
 
+beforeAll(() => {
+  global.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: jest.fn() };
+  // The SDK passes each error on to this handler, and the default one rethrows it.
+  global.ErrorUtils.setGlobalHandler(() => {});
+});
+
 beforeEach(() => {
   // A debug build would ask Metro to symbolicate each event.
   jest.replaceProperty(global, '__DEV__', false);
@@ -39,7 +45,6 @@ describe.each(['ios', 'android'])('crash reporter on %s', operatingSystem => {
 
   beforeEach(() => {
     setOperatingSystem(operatingSystem);
-    global.ErrorUtils.setGlobalHandler(() => {});
     crashReporter = createCrashReporter({ sentryDsn: SENTRY_DSN });
   });
 
@@ -57,6 +62,14 @@ describe.each(['ios', 'android'])('crash reporter on %s', operatingSystem => {
     await global.ErrorUtils.getGlobalHandler()(new Error('Timer callback failed'), false);
 
     expect(await readSentText()).toContain('Timer callback failed');
+  });
+
+  it('reports an unhandled rejection', async () => {
+    const [{ onUnhandled }] = global.HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+
+    onUnhandled(1, new Error('Thunk failed'));
+
+    expect(await readSentText()).toContain('Thunk failed');
   });
 
   it('reports a command failure by type, status and reason only', async () => {

@@ -64,6 +64,7 @@ function createSentryMethods() {
     }),
     addListener() {},
     removeListeners() {},
+    disableNativeFramesTracking() {},
     setContext() {},
     setTag() {},
   };

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import usePasswordForm from '../../hooks/usePasswordForm';
 import { deletionSchema } from '../../utils/accountSchemas';
+import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ConfirmationSheet from '../common/ConfirmationSheet';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import TextField from '../common/TextField';
-import Typography from '../common/Typography';
 import RequestErrorBanner from './RequestErrorBanner';
 
 const CONSEQUENCE_ICONS = {
@@ -40,7 +40,12 @@ export default function DeletionRequestForm({ onRequest }) {
   // The field comes before the details so that the keyboard never covers it.
   return (
     <>
-      <Typography color="muted">{t('access.deletion.intro', { period })}</Typography>
+      <Banner
+        tone="primary"
+        icon="timer-sand"
+        title={t('access.deletion.introTitle', { period })}
+        message={t('access.deletion.intro')}
+      />
       <RequestErrorBanner error={form.requestError} />
       <TextField
         secure

@@ -44,7 +44,7 @@ export default function SecuritySection() {
           />
         )}
         <ListRow
-          icon="form-textbox-password"
+          icon="key-variant"
           title={t('access.password.title')}
           onPress={() => navigation.navigate('Password')}
         />

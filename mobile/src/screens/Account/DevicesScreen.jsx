@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import Banner from '../../components/common/Banner';
 import IconButton from '../../components/common/IconButton';
 import ListRow from '../../components/common/ListRow';
 import ResourceView from '../../components/common/ResourceView';
 import RowGroup from '../../components/common/RowGroup';
 import SectionHeader from '../../components/common/SectionHeader';
-import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
 import RemovalSheet from '../../components/security/RemovalSheet';
 import useConnection from '../../hooks/useConnection';
@@ -22,7 +22,12 @@ function DeviceLists({ devices, onSelect }) {
   const otherDevices = devices.filter(device => !device.current);
   return (
     <>
-      <Typography color="muted">{t('access.devices.intro')}</Typography>
+      <Banner
+        tone="primary"
+        icon="shield-account"
+        title={t('access.devices.introTitle')}
+        message={t('access.devices.intro')}
+      />
       <SectionHeader subtle title={t('access.devices.current')} />
       <RowGroup>
         <ListRow

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/common/Banner';
 import IconButton from '../../components/common/IconButton';
 import ListRow from '../../components/common/ListRow';
 import ResourceView from '../../components/common/ResourceView';
 import RowGroup from '../../components/common/RowGroup';
 import SectionHeader from '../../components/common/SectionHeader';
 import StatusChip from '../../components/common/StatusChip';
-import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
 import RemovalSheet from '../../components/security/RemovalSheet';
 import useConnection from '../../hooks/useConnection';
@@ -64,7 +64,12 @@ export default function MembersScreen() {
       <ResourceView resource={members}>
         {data => (
           <>
-            <Typography color="muted">{t('access.members.intro', { site: site.name })}</Typography>
+            <Banner
+              tone="primary"
+              icon="shield-home"
+              title={site.name}
+              message={t('access.members.intro')}
+            />
             {Object.keys(ROLE_ICONS).map(role => (
               <RoleGroup key={role} role={role} members={data} onSelect={setSelectedMember} />
             ))}

@@ -1,9 +1,9 @@
 import { PASSWORD_LENGTH_RANGE } from '@komora/domain/account';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import TextField from '../../components/common/TextField';
-import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
 import RequestErrorBanner from '../../components/security/RequestErrorBanner';
 import useAccount from '../../hooks/useAccount';
@@ -74,9 +74,12 @@ export default function PasswordScreen({ navigation }) {
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />
-      <Typography variant="caption" color="muted">
-        {t('access.password.hint', PASSWORD_LENGTH_RANGE)}
-      </Typography>
+      <Banner
+        tone="primary"
+        icon="information"
+        title={t('access.password.minLength', PASSWORD_LENGTH_RANGE)}
+        message={t('access.password.hint')}
+      />
       <Button
         label={t('access.password.submit')}
         loading={form.isSubmitting}
