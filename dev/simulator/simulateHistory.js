@@ -16,6 +16,8 @@ const HISTORY_DURATION_MS = 30 * DAY_MS - MINUTE_MS;
 const DETAILED_DURATION_MS = 70 * MINUTE_MS;
 const DETAILED_INTERVAL_MS = 10 * SECOND_MS;
 const COARSE_INTERVAL_MS = 100 * SECOND_MS;
+// Each load value costs a time zone conversion, the slowest step of the simulation.
+const SAMPLES_PER_LOAD_VALUE = 18;
 
 // Outages of consecutive days, as [startHour, endHour] in local time.
 const OUTAGE_ROTATION = [
@@ -86,6 +88,9 @@ export function simulateHistory({ site, endMs, finalState, transitionMs = 8 * HO
   const loadScale = capacityKWh / defaultState.capacityKWh;
   const utcOffsetMs = getUtcOffsetMs(endMs, timezone);
   const timesMs = listSampleTimesMs(endMs);
+  const loadsKW = timesMs
+    .filter((_, index) => index % SAMPLES_PER_LOAD_VALUE === 0)
+    .map(timeMs => loadScale * getHouseholdLoadKW(timeMs, timezone));
 
   let lastState = createBatteryState({
     capacityKWh,
@@ -95,7 +100,7 @@ export function simulateHistory({ site, endMs, finalState, transitionMs = 8 * HO
   const states = timesMs.map((timeMs, index) => {
     lastState = stepDailyRoutine(lastState, {
       localTimeMs: timeMs + utcOffsetMs,
-      loadPowerKW: loadScale * getHouseholdLoadKW(timeMs, timezone),
+      loadPowerKW: loadsKW[Math.floor(index / SAMPLES_PER_LOAD_VALUE)],
       elapsedMs: timeMs - (timesMs[index - 1] ?? timeMs),
     });
     return lastState;

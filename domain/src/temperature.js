@@ -161,7 +161,7 @@ export function validateActionTemperature(action, telemetry, thresholds) {
   return null;
 }
 
-/** Returns the share of the rated charge power, 0 to 1, that planning may count on. */
+/** Returns the share of the rated charge power, 0 to 1, that the temperature permits. */
 export function getChargeDeratingFactor(telemetry, thresholds) {
   if (validateActionTemperature('charge', telemetry, thresholds)) {
     return 0;

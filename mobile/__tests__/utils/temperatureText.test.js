@@ -10,7 +10,7 @@ describe('getTemperatureAdvice', () => {
     [-22, /do not count on backup/],
     [-3, /may not recharge.*resumes at 3\s°C/],
     [7, /charges slowly.*stops at 0\s°C/],
-    [25, /at full power/],
+    [25, /charges and discharges best/],
     [42, /stops at 45\s°C/],
     [48, /cools to 40\s°C/],
     [57, /call 101/],

@@ -14,17 +14,19 @@ function listStatistics({ t, formatNumber }, { points, series }) {
   }));
 }
 
+function describeOutageTime({ t, formatDuration }, items) {
+  const outageMs = sumField(items, 'outageSeconds') * SECOND_MS;
+  return outageMs > 0 ? t('history.outageDuration', { duration: formatDuration(outageMs) }) : null;
+}
+
 /** Returns the ChartReadout props for the whole period of `history`. */
 export function buildPeriodReadout(format, { history, series, isCurrent }) {
-  const { t, formatTimestamp, formatDuration } = format;
+  const { t, formatTimestamp } = format;
   const period = isCurrent
     ? t(`history.periods.${history.range}`)
     : t('history.cachedAt', { time: formatTimestamp(history.endMs) });
-  const outageMs = series.showsOutages ? sumField(history.points, 'outageSeconds') * SECOND_MS : 0;
-  const outage =
-    outageMs > 0 && t('history.outageDuration', { duration: formatDuration(outageMs) });
   return {
-    caption: joinParts(period, outage),
+    caption: joinParts(period, series.showsOutages && describeOutageTime(format, history.points)),
     statistics: listStatistics(format, { points: history.points, series }),
   };
 }
@@ -47,6 +49,19 @@ export function buildBucketReadout(format, { bucket, series }) {
     caption: joinParts(describeBucketTime(format, bucket), detail),
     symbol: point?.outageSeconds > 0 ? outageSymbol : null,
     statistics: listStatistics(format, { points: point ? [point] : [], series }),
+  };
+}
+
+/** Returns the ChartReadout props for the totals of `days`, which `period` names. */
+export function buildEnergyReadout(format, { period, days }) {
+  const { t, formatNumber } = format;
+  return {
+    caption: joinParts(period, describeOutageTime(format, days)),
+    statistics: ['charged', 'discharged'].map(name => ({
+      label: t(`history.energy.${name}`),
+      value: formatNumber(days.length > 0 ? sumField(days, `${name}KWh`) : null, 1),
+      unit: t('common.units.kWh'),
+    })),
   };
 }
 

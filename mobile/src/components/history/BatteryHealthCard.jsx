@@ -46,7 +46,7 @@ export default function BatteryHealthCard({ days }) {
           />
         )}
         <ValueRow
-          label={t('history.health.cycles', { date: formatDate(days[0].date) })}
+          label={t('history.health.cycles')}
           value={formatNumber(sumField(days, 'dischargedKWh') / capacityKWh, 1)}
         />
       </RowGroup>

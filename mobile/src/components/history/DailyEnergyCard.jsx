@@ -1,62 +1,41 @@
 import { listRecentDates } from '@komora/domain/history';
-import { HOUR_MS, SECOND_MS } from '@komora/domain/time';
 import { useState } from 'react';
 import useFormat from '../../hooks/useFormat';
+import useLanguage from '../../hooks/useLanguage';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useNow from '../../hooks/useNow';
 import useSite from '../../hooks/useSite';
-import { sumField } from '../../utils/historySeries';
-import { describeReadout } from '../../utils/historyText';
+import { buildEnergyReadout, describeReadout } from '../../utils/historyText';
 import { joinParts } from '../../utils/text';
+import { formatAxisDate } from '../../utils/timeTicks';
 import ChartLegend from '../charts/ChartLegend';
 import ChartReadout from '../charts/ChartReadout';
 import ScrubArea from '../charts/ScrubArea';
 import Card from '../common/Card';
 import EnergyBars, { ENERGY_CHART } from './EnergyBars';
 
-function buildReadout({ t, formatNumber }, { caption, days }) {
-  const formatSum = (field, factor = 1) =>
-    formatNumber(days.length > 0 ? sumField(days, field) * factor : null, 1);
-  const energyUnit = t('common.units.kWh');
-  return {
-    caption,
-    statistics: [
-      { label: t('history.energy.charged'), value: formatSum('chargedKWh'), unit: energyUnit },
-      {
-        label: t('history.energy.discharged'),
-        value: formatSum('dischargedKWh'),
-        unit: energyUnit,
-      },
-      {
-        label: t('history.energy.withoutGrid'),
-        value: formatSum('outageSeconds', SECOND_MS / HOUR_MS),
-        unit: t('history.energy.hourUnit'),
-      },
-    ],
-  };
-}
-
 /** Energy in and out on each of the last `dayCount` days. `cachedAtMs` marks data that is stale. */
 export default function DailyEnergyCard({ days: allDays, dayCount, cachedAtMs }) {
   const format = useFormat();
-  const { t, formatDate, formatTimestamp } = format;
+  const { t, formatTimestamp } = format;
+  const { language } = useLanguage();
   const [width, handleLayout] = useLayoutWidth();
   const [selectedIndex, setSelectedIndex] = useState(null);
   const dates = listRecentDates(dayCount, useNow(), useSite().timezone);
   const days = allDays.filter(day => dates.includes(day.date));
   const selectedDate = dates[selectedIndex];
 
-  const periodReadout = buildReadout(format, {
-    caption: joinParts(
-      t('history.energy.since', { date: formatDate(dates[0]) }),
+  const periodReadout = buildEnergyReadout(format, {
+    period: joinParts(
+      t('history.energy.since', { date: formatAxisDate(dates[0], language) }),
       cachedAtMs && t('history.cachedAt', { time: formatTimestamp(cachedAtMs) }),
     ),
     days,
   });
   const dayReadout =
     selectedDate &&
-    buildReadout(format, {
-      caption: formatDate(selectedDate),
+    buildEnergyReadout(format, {
+      period: formatAxisDate(selectedDate, language),
       days: days.filter(day => day.date === selectedDate),
     });
 
