@@ -24,6 +24,8 @@ function installPhoneGlobals() {
     'react-native/Libraries/Network/XMLHttpRequest',
   ).default;
   global.fetch = jest.fn();
+  // Without this hook, react-native-get-random-values assumes a browser debugger.
+  global.nativeCallSyncHook = jest.fn();
   delete global.crypto;
   delete Intl.PluralRules;
 }

@@ -1,6 +1,6 @@
 import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { RADII } from '../../config/theme';
-import useColors from '../../hooks/useColors';
 import Icon from '../common/Icon';
 import IconLabel from '../common/IconLabel';
 import Logo from '../common/Logo';
@@ -18,7 +18,8 @@ export default function HeroPage({
   warning,
   children,
 }) {
-  const colors = useColors();
+  const { colors, dark } = useTheme();
+  const warningBackground = dark ? colors.heroPanel : colors.warningContainer;
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const iconSize = isCompact ? 44 : 80;
   const outerCircleStyle = { backgroundColor: colors.heroCircle, padding: iconSize / 4 };
@@ -51,7 +52,7 @@ export default function HeroPage({
             </View>
             <View aria-live="polite" style={styles.warningArea}>
               {warning && (
-                <View style={[styles.warning, { backgroundColor: colors.warningContainer }]}>
+                <View style={[styles.warning, { backgroundColor: warningBackground }]}>
                   <IconLabel icon="alert" label={warning} weight="semibold" color="warning" />
                 </View>
               )}

@@ -13,9 +13,11 @@ import Typography from '../../components/common/Typography';
 import SignInForm from '../../components/security/SignInForm';
 import SignInHero from '../../components/security/SignInHero';
 import useColors from '../../hooks/useColors';
+import useSession from '../../hooks/useSession';
 
 // The full hero and the form need this height at the default font scale.
 const FULL_LAYOUT_HEIGHT = 620;
+const REASON_BANNER_HEIGHT = 110;
 
 export default function SignInScreen() {
   const { t } = useTranslation();
@@ -23,6 +25,8 @@ export default function SignInScreen() {
   const insets = useSafeAreaInsets();
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [heightAboveKeyboard, setHeightAboveKeyboard] = useState(windowHeight);
+  const { signOutReason } = useSession();
+  const requiredHeight = FULL_LAYOUT_HEIGHT + (signOutReason ? REASON_BANNER_HEIGHT : 0);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -33,7 +37,7 @@ export default function SignInScreen() {
         style={styles.screen}
         onLayout={event => setHeightAboveKeyboard(event.nativeEvent.layout.height)}
       >
-        <SignInHero compact={heightAboveKeyboard < FULL_LAYOUT_HEIGHT * fontScale} />
+        <SignInHero compact={heightAboveKeyboard < requiredHeight * fontScale} />
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

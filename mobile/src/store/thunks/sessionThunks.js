@@ -37,7 +37,8 @@ export function signOut({ reason } = {}) {
 
 /** Resolves to null on success, otherwise to the serialised error. */
 export function signIn({ login, password }) {
-  return async (dispatch, _getState, { api, config, secureStorage, tokenStore }) => {
+  return async (dispatch, _getState, extra) => {
+    const { api, config, crashReporter, secureStorage, tokenStore } = extra;
     try {
       const { deviceName } = config;
       tokenStore.beginSession(await requestTokens(api, { login, password, deviceName }));
@@ -48,11 +49,15 @@ export function signIn({ login, password }) {
       await tokenStore.updateSession({ userId });
       dispatch(signedIn({ userId }));
       return null;
-    } catch (error) {
+    } catch (cause) {
+      const error = serializeApiError(cause);
+      if (error.kind === 'unexpected') {
+        crashReporter.captureError(cause);
+      }
       if (tokenStore.getSession()) {
         dispatch(signOut());
       }
-      return serializeApiError(error);
+      return error;
     }
   };
 }
