@@ -1,8 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toIsoString } from '@komora/domain/time';
 import { act } from '@testing-library/react-native';
 import { changeLanguage } from '../../src/store/slices/languageSlice';
+import { refreshAlarms } from '../../src/store/thunks/alarmThunks';
 import { updatePrefs } from '../../src/store/thunks/preferenceThunks';
 import { signOut } from '../../src/store/thunks/sessionThunks';
+import { buildAlarm } from '../support/alarmBuilders';
 import { buildTelemetry, SITE_ID } from '../support/builders';
 import { replyWithError } from '../support/createMockServer';
 import { buildOutages, buildWindow, toKyivMs } from '../support/outageBuilders';
@@ -54,6 +56,15 @@ describe('outage reminders', () => {
     expect(listFireTimes(platform)).toEqual([toKyivMs('17:30')]);
   });
 
+  it('moves the reminder when an alert announces a change', async () => {
+    const { platform, server, store } = await renderWithOutages();
+    const alarm = buildAlarm({ source: 'outage', code: 'OUTAGE_SCHEDULE_CHANGED' });
+    server.routes['GET /alarms'] = { items: [alarm], nextCursor: null };
+    server.routes[OUTAGES_ROUTE] = buildOutages({ windows: [buildWindow('18:00', '20:00')] });
+    await runAndFlush(() => store.dispatch(refreshAlarms()));
+    expect(listFireTimes(platform)).toEqual([toKyivMs('17:30')]);
+  });
+
   it('keeps the reminder when a refresh fails', async () => {
     const { platform, server } = await renderWithOutages();
     server.routes[OUTAGES_ROUTE] = replyWithError(500);
@@ -64,7 +75,7 @@ describe('outage reminders', () => {
   it('rewrites the reminder when the language changes', async () => {
     const { platform, store } = await renderWithOutages();
     await runAndFlush(() => store.dispatch(changeLanguage('uk')));
-    expect(listScheduled(platform)).toMatchObject([{ title: 'Світло вимкнуть о 16:00' }]);
+    expect(listScheduled(platform)).toMatchObject([{ title: 'Світла не буде з 16:00' }]);
   });
 
   it.each([

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import useOutageSettings from '../../hooks/useOutageSettings';
 import useSite from '../../hooks/useSite';
 import useTelemetry from '../../hooks/useTelemetry';
@@ -7,6 +8,7 @@ import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import StatusChip from '../common/StatusChip';
 import ToggleRow from '../common/ToggleRow';
+import Typography from '../common/Typography';
 
 /** "Charge before outages": a switch for those who control the site, its state for viewers. */
 export default function PrechargeToggle() {
@@ -24,18 +26,17 @@ export default function PrechargeToggle() {
   }
 
   const canControl = (telemetry?.controlState ?? 'enabled') === 'enabled';
+  const message = t(canControl ? 'outages.precharge.message' : 'outages.precharge.noControl');
   const rowProps = {
     icon: 'battery-charging-high',
     tone: 'success',
     title: t('outages.precharge.title'),
-    subtitle: t(canControl ? 'outages.precharge.message' : 'outages.precharge.noControl'),
   };
   return (
     <RowGroup>
       {canEdit ? (
         <ToggleRow
           {...rowProps}
-          subtitle={isConnected ? rowProps.subtitle : t('common.connectToControl')}
           value={isSaving ? requestedValue : chargeBeforeOutages}
           disabled={!isConnected}
           onChange={handleChange}
@@ -51,6 +52,13 @@ export default function PrechargeToggle() {
           }
         />
       )}
+      <Typography variant="caption" color="muted" style={styles.message}>
+        {isConnected || !canEdit ? message : t('common.connectToControl')}
+      </Typography>
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingBottom: 14 },
+});

@@ -13,11 +13,12 @@ export default function UncoveredOutageWarning({ request }) {
   return (
     <Banner
       icon="transmission-tower-off"
-      title={t('outages.uncovered.title', {
+      title={t('outages.uncovered.title')}
+      message={t('outages.uncovered.message', {
         day: formatDay(window.start),
         range: formatTimeRange(window.start, window.end),
+        duration: formatDuration(shortfallMs),
       })}
-      message={t('outages.uncovered.message', { duration: formatDuration(shortfallMs) })}
     />
   );
 }

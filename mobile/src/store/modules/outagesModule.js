@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@komora/domain/time';
-import { alarmSummaryResource, prefsResource } from '../resources/alarmResources';
+import { alarmPageResource, prefsResource } from '../resources/alarmResources';
 import {
   loadProfileResource,
   regionsResource,
@@ -29,6 +29,10 @@ const NOTIFICATION_INPUTS = [
   selectIsForeground,
 ];
 const REFRESH_INPUTS = [selectReminderSites, selectIsForeground, selectMinuteStartMs];
+
+function selectLatestOutageAlarmId(state) {
+  return alarmPageResource.selectData(state)?.items.find(alarm => alarm.source === 'outage')?.id;
+}
 
 function hasChanged(selectors, state, previousState) {
   return selectors.some(selector => selector(previousState) !== selector(state));
@@ -63,11 +67,9 @@ export default {
         dispatch(refreshReminderOutages(REMINDER_OUTAGES_MAX_AGE_MS)),
     },
     {
-      // A new alarm may announce a schedule change, which must reach the reminders at once.
+      // An alert about a schedule change must reach the reminders at once.
       predicate: (_action, state, previousState) =>
-        selectIsForeground(state) &&
-        alarmSummaryResource.selectData(previousState) !== undefined &&
-        hasChanged([alarmSummaryResource.selectData], state, previousState),
+        selectIsForeground(state) && hasChanged([selectLatestOutageAlarmId], state, previousState),
       effect: (_action, { dispatch }) => dispatch(refreshReminderOutages(0)),
     },
   ],
