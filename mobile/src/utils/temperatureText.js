@@ -10,9 +10,17 @@ const ADVICE_LEVELS = {
   chargeDerated: thresholds => thresholds.chargeBlockedLow.trigger,
 };
 
-/** Formats a threshold, which has a decimal only if an administrator gave it one. */
+/** A threshold has a decimal only if an administrator gave it one. */
+function getLevelDigitCount(levelC) {
+  return Number.isInteger(levelC) ? 0 : 1;
+}
+
 export function formatLevel({ formatTemperature }, levelC) {
-  return formatTemperature(levelC, Number.isInteger(levelC) ? 0 : 1);
+  return formatTemperature(levelC, getLevelDigitCount(levelC));
+}
+
+export function formatAxisLevel({ formatNumber }, levelC) {
+  return `${formatNumber(levelC, getLevelDigitCount(levelC))}°`;
 }
 
 /** Returns what the battery's temperature means for its owner, and what to do about it. */

@@ -6,7 +6,6 @@ import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useNow from '../../hooks/useNow';
 import useSite from '../../hooks/useSite';
 import { buildEnergyReadout, describeReadout } from '../../utils/historyText';
-import { joinParts } from '../../utils/text';
 import { formatAxisDate } from '../../utils/timeTicks';
 import ChartLegend from '../charts/ChartLegend';
 import ChartReadout from '../charts/ChartReadout';
@@ -26,10 +25,7 @@ export default function DailyEnergyCard({ days: allDays, dayCount, cachedAtMs })
   const selectedDate = dates[selectedIndex];
 
   const periodReadout = buildEnergyReadout(format, {
-    period: joinParts(
-      t('history.energy.since', { date: formatAxisDate(dates[0], language) }),
-      cachedAtMs && t('history.cachedAt', { time: formatTimestamp(cachedAtMs) }),
-    ),
+    period: t('history.energy.since', { date: formatAxisDate(dates[0], language) }),
     days,
   });
   const dayReadout =
@@ -40,7 +36,10 @@ export default function DailyEnergyCard({ days: allDays, dayCount, cachedAtMs })
     });
 
   return (
-    <Card title={t('history.energy.title')}>
+    <Card
+      title={t('history.energy.title')}
+      caption={cachedAtMs && t('history.cachedAt', { time: formatTimestamp(cachedAtMs) })}
+    >
       <ChartReadout
         {...(dayReadout ?? periodReadout)}
         onClear={dayReadout && (() => setSelectedIndex(null))}

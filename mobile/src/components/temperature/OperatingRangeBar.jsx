@@ -9,6 +9,7 @@ import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useSpringValue from '../../hooks/useSpringValue';
 import { clampValue } from '../../utils/numbers';
 import { getRangePosition, layOutZones } from '../../utils/temperatureScale';
+import { formatAxisLevel, formatLevel } from '../../utils/temperatureText';
 import ChartLabel from '../charts/ChartLabel';
 
 const HEIGHT = 40;
@@ -31,14 +32,14 @@ function RangeMarker({ left, color }) {
 /** Marks `tempC`, unless it is null, on the zones from too cold to too hot. */
 export default function OperatingRangeBar({ tempC, thresholds, isLive }) {
   const colors = useColors();
-  const { t, formatNumber, formatTemperature } = useFormat();
+  const format = useFormat();
   const [width, handleLayout] = useLayoutWidth();
   const zones = layOutZones(thresholds);
   const isColored = isLive && tempC !== null;
   const markerLeft = getRangePosition(zones, tempC) * width - MARKER_SIZE / 2;
-  const label = t('temperature.normalRange', {
-    min: formatTemperature(thresholds.chargeDerated.trigger, 0),
-    max: formatTemperature(thresholds.highWarning.trigger, 0),
+  const label = format.t('temperature.normalRange', {
+    min: formatLevel(format, thresholds.chargeDerated.trigger),
+    max: formatLevel(format, thresholds.highWarning.trigger),
   });
 
   return (
@@ -57,7 +58,9 @@ export default function OperatingRangeBar({ tempC, thresholds, isLive }) {
                 fillOpacity={isColored ? TEMPERATURE_APPEARANCE[status].opacity : 1}
               />
               {start > 0 && (
-                <ChartLabel x={start * width} y={LABEL_Y}>{`${formatNumber(minC)}°`}</ChartLabel>
+                <ChartLabel x={start * width} y={LABEL_Y}>
+                  {formatAxisLevel(format, minC)}
+                </ChartLabel>
               )}
             </G>
           ))}

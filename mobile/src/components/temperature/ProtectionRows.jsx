@@ -23,7 +23,7 @@ function ActionWindowRow({ action, telemetry, thresholds, isLive }) {
   return (
     <ListRow
       icon={ACTION_APPEARANCE[action].icon}
-      title={t(`temperature.protection.${action}`)}
+      title={t(`common.actions.${action}`)}
       subtitle={t('temperature.protection.window', {
         min: formatLevel(format, thresholds[`${action}BlockedLow`].trigger),
         max: formatLevel(format, thresholds[`${action}BlockedHigh`].trigger),

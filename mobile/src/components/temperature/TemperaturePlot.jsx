@@ -8,6 +8,7 @@ import useSite from '../../hooks/useSite';
 import { splitAtGaps } from '../../utils/chartPath';
 import { summarizeSeries, TEMPERATURE_FIELDS } from '../../utils/historySeries';
 import { listTemperatureTicks } from '../../utils/temperatureScale';
+import { formatAxisLevel } from '../../utils/temperatureText';
 import SeriesPlot from '../charts/SeriesPlot';
 import ValueAxis from '../charts/ValueAxis';
 
@@ -30,7 +31,7 @@ function ZoneArea({ zone, layout: { left, right, extent, scaleY } }) {
   );
 }
 
-/** Lists the last reading, and each earlier extreme outside the normal zone, however short. */
+/** Lists the last reading, and each extreme, however short, in another abnormal zone. */
 function listMarkers(points, thresholds) {
   if (points.length === 0) {
     return [];
@@ -43,16 +44,17 @@ function listMarkers(points, thresholds) {
     tempC,
     status: getTemperatureStatus(reading, thresholds),
   });
+  const lastMarker = buildMarker(lastPoint, lastPoint.tempC, lastReading);
   const extremeMarkers = [buildMarker(minPoint, min), buildMarker(maxPoint, max)].filter(
-    ({ point, status }) => point !== lastPoint && status !== 'normal',
+    ({ status }) => status !== 'normal' && status !== lastMarker.status,
   );
-  return [...extremeMarkers, buildMarker(lastPoint, lastPoint.tempC, lastReading)];
+  return [...extremeMarkers, lastMarker];
 }
 
 /** The upper panel of the temperature chart: zones, axis, series and markers. */
 export default function TemperaturePlot({ history, layout }) {
   const colors = useColors();
-  const { formatNumber } = useFormat();
+  const format = useFormat();
   const { temperatureThresholds: thresholds } = useSite();
   const { left, right, extent, scaleX, scaleY } = layout;
   const runs = splitAtGaps(history, TEMPERATURE_FIELDS.mean);
@@ -61,7 +63,7 @@ export default function TemperaturePlot({ history, layout }) {
   );
   const ticks = listTemperatureTicks(extent, thresholds).map(tempC => ({
     y: scaleY(tempC),
-    label: `${formatNumber(tempC)}°`,
+    label: formatAxisLevel(format, tempC),
   }));
 
   return (
