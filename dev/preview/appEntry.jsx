@@ -7,6 +7,7 @@ import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakePlatform } from '../fakes/createFakePlatform';
 import { createFakeSecureStorage } from '../fakes/createFakeSecureStorage';
 import { isAirplaneModeOn, storeAirplaneMode } from './airplaneMode';
+import { emulateFontScale } from './emulateFontScale';
 import './fonts.css';
 
 const platform = createFakePlatform({
@@ -24,6 +25,7 @@ const phoneSettings = {
   biometricOutcome: platform.biometrics.setOutcome,
   notificationPermission: platform.localNotifications.setPermission,
   exactAlarms: value => platform.localNotifications.setExactAlarms(value === 'allowed'),
+  fontScale: value => emulateFontScale(Number(value)),
   certificate: value => platform.tlsPinning.setMismatch(value === 'mismatch'),
 };
 new URLSearchParams(location.search).forEach((value, name) => phoneSettings[name]?.(value));

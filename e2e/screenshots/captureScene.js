@@ -1,6 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
 import { openAppWithFakeApi } from '../support/openApp.js';
-import { emulateFontScale } from './emulateFontScale.js';
 
 // Covers a relayout and the transitions that ignore reduced motion.
 const SETTLE_DURATION_MS = 400;
@@ -14,6 +13,7 @@ export async function captureScene(
   scene,
   { language, themes, widths, fontScale, pixelRatio },
 ) {
+  const phoneSettings = { ...scene.options?.phoneSettings, ...(fontScale !== 1 && { fontScale }) };
   const captures = [];
   for (const width of widths.map(Number)) {
     const app = await openAppWithFakeApi(browser, {
@@ -21,12 +21,11 @@ export async function captureScene(
       language,
       width,
       pixelRatio,
+      phoneSettings,
     });
     try {
       await scene.arrange?.(app);
-      if (fontScale !== 1) {
-        await app.page.evaluate(emulateFontScale, fontScale);
-      }
+
       for (const theme of themes) {
         await app.page.emulateMedia({ colorScheme: theme });
         await setTimeout(SETTLE_DURATION_MS);

@@ -2,6 +2,7 @@ import { createApi } from './api/createApi';
 import { createTokenStore } from './api/createTokenStore';
 import { createStore } from './store/createStore';
 import { BACKGROUND_TASKS } from './store/modules';
+import { selectIsSignedIn } from './store/selectors/sessionSelectors';
 import {
   appStateChanged,
   networkChanged,
@@ -12,8 +13,6 @@ import { restoreLanguage } from './store/slices/languageSlice';
 import { selectIsCacheRestored } from './store/slices/resourcesSlice';
 import { readClock, serverTimeReceived, tickClock } from './store/slices/timeSlice';
 import { restoreSession, signOut } from './store/thunks/sessionThunks';
-
-const selectIsSignedIn = state => state.session.status === 'signedIn';
 
 function waitForState(store, predicate) {
   return new Promise(resolve => {

@@ -59,7 +59,9 @@ export default [
     async arrange(app) {
       await openControl(app);
       await app.setSlider(app.t('control.limits.socMin'), { value: 85, min: 5, max: 100 });
-      await app.page.mouse.wheel(0, 2000);
+      await app
+        .getByText(app.t('control.limits.title'))
+        .evaluate(title => title.parentElement.parentElement.scrollIntoView());
     },
   },
   {

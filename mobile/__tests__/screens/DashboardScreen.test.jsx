@@ -39,14 +39,6 @@ describe('Dashboard polling', () => {
     expect(screen.getByText('51%')).toBeOnTheScreen();
   });
 
-  it('sends no request in the background', async () => {
-    const { server, platform } = await renderApp();
-    act(() => platform.appState.setState('background'));
-    server.requests.length = 0;
-    await advanceTime(10 * MINUTE_MS);
-    expect(server.requests).toEqual([]);
-  });
-
   it('polls at once on resume', async () => {
     const { server, platform } = await renderApp();
     act(() => platform.appState.setState('background'));

@@ -6,7 +6,7 @@ describe('getServerNowMs', () => {
   it.each([
     ['both clocks advance', { wallMs: 505_000, monotonicMs: 5100 }],
     ['the wall clock was set back', { wallMs: 100_000, monotonicMs: 5100 }],
-    ['the monotonic clock stopped', { wallMs: 505_000, monotonicMs: 100 }],
+    ['the wall clock was set forward', { wallMs: 900_000, monotonicMs: 5100 }],
   ])('counts 5 s elapsed when %s', (_title, { wallMs, monotonicMs }) => {
     expect(getServerNowMs(STATE, { now: () => wallMs, monotonicNow: () => monotonicMs })).toBe(
       1_005_000,

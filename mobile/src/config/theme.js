@@ -28,7 +28,7 @@ export const RADII = { hero: 30, sheet: 28, card: 20, button: 16, tile: 12, pill
 export const SCREEN_MARGIN = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 44;
-export const DISABLED_OPACITY = 0.45;
+export const DISABLED_OPACITY = 0.5;
 export const SPRING_CONFIG = { damping: 22, stiffness: 220, mass: 1 };
 
 /** Height by which the tab bar's disc and round corners cover the screen above it. */

@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 const treatAsEqual = () => true;
 
-/** A shallow-comparing `useSelector` that keeps its last value while the screen is hidden. */
-export default function useFocusedSelector(selector) {
-  return useSelector(selector, useIsFocused() ? shallowEqual : treatAsEqual);
+/** A `useSelector` that keeps its last value while the screen is hidden. */
+export default function useFocusedSelector(selector, isEqual = shallowEqual) {
+  return useSelector(selector, useIsFocused() ? isEqual : treatAsEqual);
 }

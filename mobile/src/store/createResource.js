@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import isDeepEqual from 'fast-deep-equal';
 import { serializeApiError } from '../api/ApiError';
+import { selectIsSignedIn } from './selectors/sessionSelectors';
 import {
   dataReplaced,
   requestFailed,
@@ -72,7 +73,7 @@ export function createResource({ name, schema, getKey = () => '', request }) {
   /** Stores the result of a write, and discards the reply of any earlier request. */
   function setData(argument, data) {
     return (dispatch, getState, { clock }) => {
-      if (getState().session.status === 'signedIn') {
+      if (selectIsSignedIn(getState())) {
         dispatch(
           dataReplaced({
             entryId: getEntryId(argument),

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { TONES } from '../../config/palette';
 import { MIN_TOUCH_SIZE, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import PressableSurface from './PressableSurface';
@@ -21,14 +22,12 @@ export default function Banner({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {loading ? (
-        <ActivityIndicator size={22} color={colors[foreground]} />
-      ) : (
-        <Icon name={icon} color={foreground} />
-      )}
+      {loading && <ActivityIndicator size={22} color={colors[foreground]} />}
+      {!loading && !isLargeText && <Icon name={icon} color={foreground} />}
       <View style={styles.content}>
         <View accessible aria-live="polite" style={styles.text}>
           <Typography variant="label" color={foreground}>

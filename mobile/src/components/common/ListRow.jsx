@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { DISABLED_OPACITY } from '../../config/theme';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import PressableSurface from './PressableSurface';
@@ -7,8 +8,8 @@ import { useRowDividerStyle } from './RowGroup';
 import Typography from './Typography';
 
 /**
- * `subtitle` is a string or an element. `trailing` (a chip, a button) wraps under the text when the
- * row is too narrow; `accessory` stays at the edge and defaults to a chevron on pressable rows.
+ * `subtitle` is a string or an element. `trailing` (a chip, a button) wraps under the text if it
+ * leaves less than `minTextWidth`. `accessory` stays at the edge; pressable rows get a chevron.
  */
 export default function ListRow({
   icon,
@@ -18,11 +19,13 @@ export default function ListRow({
   trailing,
   onPress,
   accessory = onPress && !trailing && <Icon name="chevron-right" color="muted" />,
+  minTextWidth = 108,
   disabled = false,
   style,
   ...containerProps
 }) {
   const dividerStyle = useRowDividerStyle();
+  const isLargeText = useIsLargeText();
   const Container = onPress ? PressableSurface : View;
   return (
     <View style={dividerStyle}>
@@ -32,9 +35,9 @@ export default function ListRow({
         style={[styles.row, disabled && styles.disabled, style]}
         {...containerProps}
       >
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
-          <View style={styles.text}>
+          <View style={[styles.text, { flexBasis: isLargeText ? '100%' : minTextWidth }]}>
             <Typography weight="semibold">{title}</Typography>
             {typeof subtitle === 'string' ? (
               <Typography variant="caption" color="muted">
@@ -62,6 +65,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: 4,
   },
-  text: { flexBasis: 108, flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   action: {
+    alignItems: 'flex-end',
     justifyContent: 'center',
     marginVertical: -8,
     minHeight: MIN_TOUCH_SIZE,

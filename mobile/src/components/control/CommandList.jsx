@@ -30,6 +30,7 @@ function CommandRow({ command, userId }) {
   return (
     <ListRow
       accessible
+      minTextWidth={150}
       {...(ACTION_APPEARANCE[type] ?? { icon: MODE_ICONS[mode] ?? 'tune-variant' })}
       title={describeCommand(format, command)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}

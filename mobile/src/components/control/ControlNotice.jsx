@@ -15,7 +15,7 @@ const READ_ONLY_APPEARANCE = {
 /** Explains why the controls are hidden or disabled. */
 export default function ControlNotice() {
   const { t, formatTimestamp } = useFormat();
-  const { telemetry } = useTelemetry(['ts']);
+  const { cachedAt } = useTelemetry([]);
   const { connectionStatus, isConnected } = useConnection();
   const { readOnlyReason } = useCommands();
 
@@ -24,7 +24,7 @@ export default function ControlNotice() {
       <Banner
         {...STATUS_APPEARANCE[connectionStatus]}
         title={t('common.connectToControl')}
-        message={t('control.cachedAt', { time: formatTimestamp(telemetry.ts) })}
+        message={t('control.cachedAt', { time: formatTimestamp(cachedAt) })}
       />
     );
   }

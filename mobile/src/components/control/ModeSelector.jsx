@@ -5,6 +5,7 @@ import { MODE_ICONS } from '../../config/appearance';
 import { DISABLED_OPACITY, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
 import useCommands from '../../hooks/useCommands';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useTelemetry from '../../hooks/useTelemetry';
 import IconLabel from '../common/IconLabel';
 import PressableSurface from '../common/PressableSurface';
@@ -14,6 +15,7 @@ import Typography from '../common/Typography';
 export default function ModeSelector() {
   const { t } = useTranslation();
   const colors = useColors();
+  const flexBasis = useIsLargeText() ? '100%' : '45%';
   const { telemetry } = useTelemetry(['mode']);
   const { canSend, sendCommand } = useCommands();
 
@@ -38,7 +40,10 @@ export default function ModeSelector() {
             aria-checked={isSelected}
             disabled={!canSend}
             onPress={() => selectMode(mode)}
-            style={[styles.option, { backgroundColor: isSelected ? colors.primary : colors.card }]}
+            style={[
+              styles.option,
+              { backgroundColor: isSelected ? colors.primary : colors.card, flexBasis },
+            ]}
           >
             <IconLabel
               icon={MODE_ICONS[mode]}
@@ -63,8 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     flexGrow: 1,
     gap: 2,
-    maxWidth: '100%',
-    minWidth: '48%',
+
     paddingLeft: 12,
     paddingRight: 4,
     paddingVertical: 11,

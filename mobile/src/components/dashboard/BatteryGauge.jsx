@@ -7,6 +7,8 @@ import Typography from '../common/Typography';
 import BackupTimeCaption from '../outages/BackupTimeCaption';
 import SocGauge from './SocGauge';
 
+const GAUGE_FIELDS = ['socPct', 'socMin', 'socMax', 'powerKW', 'gridOnline'];
+
 const FLOW_APPEARANCE = {
   charge: { icon: 'lightning-bolt', color: 'heroCharge' },
   discharge: { icon: 'arrow-down-bold', color: 'heroDischarge' },
@@ -14,12 +16,12 @@ const FLOW_APPEARANCE = {
   idle: { icon: 'pause', color: 'heroCharge' },
 };
 
-function getGaugeAppearance({ t, formatTime }, { telemetry, isLive }) {
+function getGaugeAppearance({ t, formatTime }, { telemetry, isLive, cachedAt }) {
   if (!isLive) {
     return {
       icon: 'history',
       color: 'heroStale',
-      caption: telemetry?.ts && t('common.atTime', { time: formatTime(telemetry.ts) }),
+      caption: cachedAt && t('common.atTime', { time: formatTime(cachedAt) }),
     };
   }
   const direction = getPowerDirection(telemetry.powerKW);
@@ -33,19 +35,19 @@ function getGaugeAppearance({ t, formatTime }, { telemetry, isLive }) {
 export default function BatteryGauge() {
   const navigation = useNavigation();
   const format = useFormat();
-  const { telemetry, isLive } = useTelemetry();
+  const { telemetry, isLive, cachedAt } = useTelemetry(GAUGE_FIELDS);
   return (
     <>
       <SocGauge
         socPct={telemetry?.socPct}
         socMin={telemetry?.socMin}
         socMax={telemetry?.socMax}
-        {...getGaugeAppearance(format, { telemetry, isLive })}
+        {...getGaugeAppearance(format, { telemetry, isLive, cachedAt })}
         onPress={() => navigation.navigate('Control')}
       />
       <View style={styles.caption}>
         {isLive && <BackupTimeCaption />}
-        {!isLive && telemetry?.ts && (
+        {!isLive && cachedAt && (
           <Typography weight="semibold" color="onHero" align="center">
             {format.t('dashboard.lastKnownValues')}
           </Typography>

@@ -11,19 +11,19 @@ const STATUSES_WITH_ADVICE = ['unreachable', 'pinMismatch', 'siteOffline'];
 /** Explains why the telemetry is not live. */
 export default function TelemetryBanner() {
   const { t } = useTranslation();
-  const { telemetry, liveStatus, isLive } = useTelemetry(['ts']);
+  const { liveStatus, isLive, cachedAt } = useTelemetry([]);
   const [handleRetry, isRetrying] = usePendingCallback(useSiteRefresh());
-  const isFirstLoad = liveStatus === 'updating' && !telemetry?.ts;
+  const isFirstLoad = liveStatus === 'updating' && !cachedAt;
   if (isLive || isFirstLoad) {
     return null;
   }
 
   const adviceKey = `common.statusAdvice.${liveStatus}`;
-  if (telemetry?.ts) {
+  if (cachedAt) {
     return (
       <CacheBanner
         status={liveStatus}
-        cachedAt={telemetry.ts}
+        cachedAt={cachedAt}
         message={STATUSES_WITH_ADVICE.includes(liveStatus) && t(adviceKey)}
       />
     );

@@ -14,6 +14,7 @@ export default function ScreenFrame({
   footer,
   bottomInset,
   scrollable = true,
+  scrollRef,
   onRefresh,
   children,
 }) {
@@ -30,6 +31,7 @@ export default function ScreenFrame({
       {header}
       {scrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           contentContainerStyle={[styles.content, !footer && bottomPaddingStyle]}

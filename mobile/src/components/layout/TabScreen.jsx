@@ -33,10 +33,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 8,
   },
-  heading: { paddingHorizontal: 4 },
+  heading: { gap: 2, paddingHorizontal: 4 },
   titleRow: {
     alignItems: 'center',
     columnGap: 8,
+    rowGap: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

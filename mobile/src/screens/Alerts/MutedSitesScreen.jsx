@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
 import EmptyState from '../../components/common/EmptyState';
@@ -9,18 +8,13 @@ import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
 import useConnection from '../../hooks/useConnection';
 import usePreferences from '../../hooks/usePreferences';
-import useSites from '../../hooks/useSites';
-import { matchesQuery } from '../../utils/text';
-
-const SEARCH_MIN_SITE_COUNT = 7;
+import useSiteSearch from '../../hooks/useSiteSearch';
 
 export default function MutedSitesScreen() {
   const { t } = useTranslation();
   const { isConnected } = useConnection();
-  const { sites } = useSites();
   const { prefs, updatePrefs } = usePreferences();
-  const [query, setQuery] = useState('');
-  const matchingSites = sites.filter(site => matchesQuery(site.name, query));
+  const { query, setQuery, isSearchable, matchingSites } = useSiteSearch();
 
   function renderSite({ id, name }) {
     const isMuted = prefs.mutedSiteIds.includes(id);
@@ -45,9 +39,7 @@ export default function MutedSitesScreen() {
     <StackScreen title={t('alerts.settings.sites')}>
       {!isConnected && <Banner icon="cloud-off-outline" title={t('common.connectToControl')} />}
       <Typography color="muted">{t('alerts.settings.muteNote')}</Typography>
-      {sites.length >= SEARCH_MIN_SITE_COUNT && (
-        <SearchField label={t('sites.search')} value={query} onChange={setQuery} />
-      )}
+      {isSearchable && <SearchField label={t('sites.search')} value={query} onChange={setQuery} />}
       {matchingSites.length > 0 ? (
         <RowGroup>{matchingSites.map(renderSite)}</RowGroup>
       ) : (

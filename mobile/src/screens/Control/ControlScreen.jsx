@@ -1,5 +1,5 @@
 import { getPowerDirection } from '@komora/domain/telemetry';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import FailureState from '../../components/common/FailureState';
 import SkeletonCard from '../../components/common/SkeletonCard';
 import StatusChip from '../../components/common/StatusChip';
@@ -59,6 +59,16 @@ export default function ControlScreen() {
   const { telemetry, liveStatus, isLive } = useTelemetry();
   const hasSample = Boolean(telemetry?.ts);
   const isLoading = !hasSample && liveStatus === 'updating';
+
+  // A new manual action brings its countdown and Stop into view.
+  const scrollRef = useRef(null);
+  const { origin, startedAt } = telemetry?.runningAction ?? {};
+  useEffect(() => {
+    if (origin === 'manual') {
+      scrollRef.current.scrollTo({ y: 0 });
+    }
+  }, [origin, startedAt]);
+
   return (
     <TabScreen
       title={format.t('common.tabs.control')}
@@ -70,6 +80,7 @@ export default function ControlScreen() {
         />
       }
       notice={<CommandOutcomeBanner />}
+      scrollRef={scrollRef}
       onRefresh={refreshSite}
     >
       {hasSample && <MemoizedControlPanels />}

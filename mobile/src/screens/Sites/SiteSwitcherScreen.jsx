@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,19 +10,17 @@ import StackScreen from '../../components/layout/StackScreen';
 import SiteRow from '../../components/sites/SiteRow';
 import { CARD_GAP, SCREEN_MARGIN } from '../../config/theme';
 import useSite from '../../hooks/useSite';
+import useSiteSearch from '../../hooks/useSiteSearch';
 import useSites from '../../hooks/useSites';
 import useSiteSummaries from '../../hooks/useSiteSummaries';
-import { matchesQuery } from '../../utils/text';
-
-const SEARCH_MIN_SITE_COUNT = 7;
 
 export default function SiteSwitcherScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const selectedSite = useSite();
-  const { sites, switchSite } = useSites();
+  const { switchSite } = useSites();
   const summaries = useSiteSummaries();
-  const [query, setQuery] = useState('');
+  const { query, setQuery, isSearchable, matchingSites } = useSiteSearch();
 
   function handleSelect(siteId) {
     navigation.popToTop();
@@ -44,7 +41,7 @@ export default function SiteSwitcherScreen({ navigation }) {
 
   return (
     <StackScreen title={t('sites.title')} scrollable={false}>
-      {sites.length >= SEARCH_MIN_SITE_COUNT && (
+      {isSearchable && (
         <View style={styles.fixedItem}>
           <SearchField label={t('sites.search')} value={query} onChange={setQuery} />
         </View>
@@ -55,7 +52,7 @@ export default function SiteSwitcherScreen({ navigation }) {
         </View>
       )}
       <FlashList
-        data={sites.filter(site => matchesQuery(site.name, query))}
+        data={matchingSites}
         keyExtractor={site => site.id}
         renderItem={renderSite}
         keyboardShouldPersistTaps="handled"

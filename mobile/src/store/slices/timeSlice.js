@@ -1,16 +1,9 @@
 import { MINUTE_MS } from '@komora/domain/time';
 import { createSlice } from '@reduxjs/toolkit';
 
-/**
- * Advances the server time of `sync` to the local clock `reading`. The wall clock can be set back
- * and the monotonic clock stops during sleep, so the larger elapsed time is used.
- */
-function estimateServerTimeMs(sync, reading) {
-  if (!sync) {
-    return reading.wallMs;
-  }
-  const elapsedMs = Math.max(reading.wallMs - sync.wallMs, reading.monotonicMs - sync.monotonicMs);
-  return Math.round(sync.serverTimeMs + elapsedMs);
+/** Advances the server time of `sync` by the monotonic clock, which the user cannot set. */
+function estimateServerTimeMs(sync, { wallMs, monotonicMs }) {
+  return sync ? Math.round(sync.serverTimeMs + monotonicMs - sync.monotonicMs) : wallMs;
 }
 
 export function readClock(clock) {

@@ -2,6 +2,7 @@ import { object, string } from 'yup';
 import { getInstallationToken } from '../../services/installationTokenService';
 import { buildAlarmNotifications } from '../../utils/alarmNotifications';
 import { selectFormatByTimezone } from '../selectors/alarmSelectors';
+import { selectIsSignedIn } from '../selectors/sessionSelectors';
 import { openRequestChanged, permissionChanged } from '../slices/alertSlice';
 import { selectIsForeground } from '../slices/connectionSlice';
 import { refreshAlarms } from './alarmThunks';
@@ -14,8 +15,6 @@ const openRequestSchema = object({
     .uuid()
     .when('target', { is: 'alarm', then: schema => schema.required() }),
 });
-
-const selectIsSignedIn = state => state.session.status === 'signedIn';
 
 function showAlarms(alarms) {
   return async (dispatch, getState, { crashReporter, localNotifications }) => {

@@ -1,6 +1,8 @@
+import { Dimensions } from 'react-native';
+
 /**
- * Runs in the page. react-native-web has no system font scale, so this enlarges each text element
- * as a phone would, honouring the `maxFontSizeMultiplier` and `allowFontScaling` of its Text.
+ * react-native-web has no system font scale. This reports `fontScale` to the app and enlarges each
+ * text element as a phone would, honouring `maxFontSizeMultiplier` and `allowFontScaling`.
  */
 export function emulateFontScale(fontScale) {
   const scaledElements = new WeakSet();
@@ -42,6 +44,6 @@ export function emulateFontScale(fontScale) {
     }
   }
 
-  scaleNewElements();
+  Dimensions.get('window').fontScale = fontScale;
   new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
 }

@@ -1,0 +1,1 @@
+export const selectIsSignedIn = state => state.session.status === 'signedIn';
