@@ -175,6 +175,15 @@ describe('optimisePlan: outages', () => {
     assert.equal(Math.round(socPct), 45);
   });
 
+  it('waits for the recharge that a user discharge after the outage prolongs', async () => {
+    const { slots } = await planHours([4, 4, 4, 4, 4, 4, 4, 15, 15, 1], {
+      outages,
+      telemetry: { socPct: 90 },
+      slots: [buildSlot('discharge', 6, 7, { powerKW: 3.5 })],
+    });
+    assert.equal(slots[0].start, toIsoString(getHourMs(8.25)));
+  });
+
   it('does not sell the reserve afterwards at the price that it cost', async () => {
     const plan = await planHours(Array(12).fill(4.32), { outages });
     assert.deepEqual(listReasonCodes(plan), ['OUTAGE_RESERVE']);

@@ -30,19 +30,30 @@ function estimateDischargePowerKW({ site, telemetry }, loadKW) {
   return Math.min(site.maxPowerKW, site.exportAllowed ? Infinity : loadKW);
 }
 
-/** Adds `isUnavailable`, true in an outage and while the gateway recharges what it consumed. */
+/** Returns the most SOC that `step` can take while a recharge is due; negative if it adds SOC. */
+function estimateDrainPct(step, battery) {
+  const { isOutage, slot, loadKW, limitsKW } = step;
+  if (isOutage || slot?.action === 'discharge') {
+    const powerKW = isOutage ? loadKW : Math.min(slot.powerKW, limitsKW.discharge);
+    return toDischargedPct(calculateEnergyKWh(step, powerKW), battery);
+  }
+  return slot ? 0 : -toChargedPct(calculateEnergyKWh(step, limitsKW.charge), battery);
+}
+
+/**
+ * Adds `isUnavailable`, true in an outage and while the gateway then recharges to the SOC that the
+ * outage began with, at least `socMin`.
+ */
 function markUnavailableSteps(steps, battery) {
-  let deficitPct = 0;
+  const { socPct, socMin, socMax } = battery.telemetry;
+  let deficitPct = Math.max(0, socMin - socPct);
+  let isRechargeDue = false;
   return steps.map(step => {
-    const isUnavailable = step.isOutage || (deficitPct > 0 && !step.slot);
-    if (step.isOutage) {
-      const drainPct = toDischargedPct(calculateEnergyKWh(step, step.loadKW), battery);
-      deficitPct = Math.min(battery.telemetry.socMax, deficitPct + drainPct);
-    } else if (isUnavailable) {
-      const gainPct = toChargedPct(calculateEnergyKWh(step, step.limitsKW.charge), battery);
-      deficitPct = Math.max(0, deficitPct - gainPct);
+    isRechargeDue = step.isOutage || (isRechargeDue && deficitPct > 0);
+    if (isRechargeDue || deficitPct > 0) {
+      deficitPct = Math.min(socMax, Math.max(0, deficitPct + estimateDrainPct(step, battery)));
     }
-    return { ...step, isUnavailable };
+    return { ...step, isUnavailable: step.isOutage || (isRechargeDue && !step.slot) };
   });
 }
 

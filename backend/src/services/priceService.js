@@ -50,7 +50,7 @@ async function ensureDayStored({ pool, config }, date) {
 export function refreshDayAheadPrices(context) {
   const nowMs = context.clock.now();
   const today = getLocalDate(nowMs, KYIV_TIME_ZONE);
-  const refresh = async () => {
+  const storeMissingDays = async () => {
     const hasTodayPrices = await ensureDayStored(context, today);
     if (toWallClock(nowMs, KYIV_TIME_ZONE).hour() >= FIRST_FETCH_HOUR) {
       await ensureDayStored(context, addDays(today, 1));
@@ -59,7 +59,7 @@ export function refreshDayAheadPrices(context) {
       throw createFormatError(`the reply for ${today} has no prices, although they are overdue`);
     }
   };
-  return refreshSource(context, { sourceId: 'oree', refresh });
+  return refreshSource(context, { sourceId: 'oree', refresh: storeMissingDays });
 }
 
 export function getTariffRates({ pool }) {

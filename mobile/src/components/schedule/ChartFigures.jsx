@@ -29,11 +29,6 @@ export default function ChartFigures({ savingUah, label, value, unit }) {
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    alignItems: 'flex-end',
-    flexDirection: 'row',
-    gap: 4,
-    justifyContent: 'space-between',
-  },
-  figure: { flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  figure: { flexGrow: 1, flexShrink: 1 },
 });
