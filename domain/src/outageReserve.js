@@ -8,8 +8,8 @@ import {
 import { SWITCHOVER_TOLERANCE_MS } from './outageWindows.js';
 import { DAY_MS, HOUR_MS, toRange } from './time.js';
 
-/** The reserve exceeds the expected consumption, since the profile is a mean and outages overrun. */
-export const RESERVE_MARGIN_FACTOR = 1.25;
+// The reserve exceeds the expected consumption, since the profile is a mean and outages overrun.
+const RESERVE_MARGIN_FACTOR = 1.25;
 
 const CHARGE_TIME_MARGIN_FACTOR = 1.2;
 const HOLD_BAND_PCT = 2;
