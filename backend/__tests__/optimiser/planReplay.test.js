@@ -83,7 +83,7 @@ function replayPlan(plan, { site, telemetry, outages, slots }) {
     const startSocPct = battery.socPct;
     const gridOnline = !findCovering(outages.windows, startMs);
     if (!gridOnline) {
-      rechargeSocPct = Math.min(socMax, Math.max(socMin, Math.floor(startSocPct), rechargeSocPct));
+      rechargeSocPct = Math.min(socMax, Math.max(socMin, Math.round(startSocPct), rechargeSocPct));
     } else if (Math.round(startSocPct) >= rechargeSocPct) {
       rechargeSocPct = 0;
     }
