@@ -117,6 +117,10 @@ describe('blocking conditions', () => {
     assert.ok(runMonitor([44.9, 45, 44.9]).conditions.includes('chargeBlockedHigh'));
   });
 
+  it('raises the alarm of a block that a single sample triggered', () => {
+    assert.ok(runMonitor([45, 44.9, 44.8]).raisedCodes.includes('CHARGE_BLOCKED_HOT'));
+  });
+
   it('releases the block of an isolated outlier on the next sample', () => {
     assert.deepEqual(runMonitor([25, 60, 25]).conditions, []);
   });

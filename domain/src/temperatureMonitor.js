@@ -69,13 +69,13 @@ function measureReading(reading, rateWindow) {
   };
 }
 
-/** Flips each condition for which `isMet` has disagreed on three consecutive samples. */
-function debounceConditions(state, isMet) {
+/** Flips each condition with which `metConditions` has disagreed on three consecutive samples. */
+function debounceConditions(state, metConditions) {
   const confirmedConditions = [];
   const pendingCounts = {};
   for (const condition of TEMPERATURE_CONDITIONS) {
     const wasActive = state.confirmedConditions.includes(condition);
-    const hasChanged = isMet(condition, wasActive) !== wasActive;
+    const hasChanged = metConditions.includes(condition) !== wasActive;
     const pendingCount = hasChanged ? (state.pendingCounts[condition] ?? 0) + 1 : 0;
     const isChangeConfirmed = pendingCount === CONFIRMATION_SAMPLE_COUNT;
     if (isChangeConfirmed ? !wasActive : wasActive) {
@@ -96,17 +96,27 @@ function debounceConditions(state, isMet) {
 export function updateTemperatureState(state, reading, { thresholds, nowMs }) {
   const rateWindow = updateRateWindow(state.rateWindow, reading, nowMs);
   const measurements = measureReading(reading, rateWindow);
-  const isMet = (condition, wasActive) =>
-    condition === 'sensorLost'
+  const metConditions = TEMPERATURE_CONDITIONS.filter(condition => {
+    const wasActive = state.conditions.includes(condition);
+    return condition === 'sensorLost'
       ? !measurements.hasSensor
       : isConditionMet(condition, measurements, { thresholds, wasActive });
+  });
 
-  const { confirmedConditions, pendingCounts } = debounceConditions(state, isMet);
-  const blockingConditions = BLOCKING_CONDITIONS.filter(condition =>
-    isMet(condition, state.conditions.includes(condition)),
+  const { confirmedConditions, pendingCounts } = debounceConditions(state, metConditions);
+  const blockingConditions = metConditions.filter(condition =>
+    BLOCKING_CONDITIONS.includes(condition),
   );
   const conditions = [...new Set([...confirmedConditions, ...blockingConditions])];
   return { conditions, confirmedConditions, pendingCounts, rateWindow };
+}
+
+/** Returns the code of the confirmed block that ends a running `action`, or null. */
+export function findTerminationReason({ confirmedConditions }, action) {
+  if (confirmedConditions.includes(`${action}BlockedLow`)) {
+    return 'TEMPERATURE_TOO_LOW';
+  }
+  return confirmedConditions.includes(`${action}BlockedHigh`) ? 'TEMPERATURE_TOO_HIGH' : null;
 }
 
 /** Lists the alarms that are active in `state`, with parameters from `reading`. */

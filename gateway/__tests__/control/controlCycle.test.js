@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { assertFields } from '../support/assertFields.js';
 import { buildSlot, CHARGE_COMMAND, DISCHARGE_COMMAND } from '../support/controlBuilders.js';
 import { startControlledSite } from '../support/controlledSite.js';
 
@@ -40,6 +41,15 @@ describe('a grid outage', () => {
     assert.equal(samples.at(-1).runningAction, null);
   });
 
+  it('is followed by a recharge when its first reading had no SOC', async t => {
+    const site = await startControlledSite(t);
+    site.simulator.setState({ gridOnline: false, stuckSocPct: 0xffff });
+    await site.runCycle();
+    site.simulator.setState({ stuckSocPct: null });
+    await runOutage(site, 60);
+    assert.equal((await site.runCycle()).runningAction.origin, 'outageRecharge');
+  });
+
   it('raises GRID_LOST, then GRID_RESTORED with its duration', async t => {
     const site = await startControlledSite(t);
     await runOutage(site, 10);
@@ -61,30 +71,97 @@ describe('a grid outage', () => {
   });
 });
 
-describe('overheating during a manual charge', () => {
-  async function startOverheatedSite(t) {
+/** Runs one cycle at each temperature and resolves to the last sample. */
+async function runTemperatures(site, temperaturesC) {
+  let sample;
+  for (const tempC of temperaturesC) {
+    site.simulator.setState({ tempC });
+    sample = await site.runCycle();
+  }
+  return sample;
+}
+
+describe('a manual charge outside its temperature window', () => {
+  async function startCharge(t) {
     const site = await startControlledSite(t);
     await site.sendCommand(CHARGE_COMMAND);
-    site.simulator.setState({ tempC: 46 });
-    await site.runCycle();
     return site;
   }
 
-  it('stops the charge at the first reading', async t => {
-    assert.equal((await startOverheatedSite(t)).getDirection(), 'idle');
+  it('stops at the first reading', async t => {
+    const site = await startCharge(t);
+    await runTemperatures(site, [46]);
+    assert.equal(site.getDirection(), 'idle');
   });
 
-  it('keeps the charge stopped above the clear level, across a crash', async t => {
-    const site = await startOverheatedSite(t);
+  it('stays stopped above the clear level, across a crash', async t => {
+    const site = await startCharge(t);
+    await runTemperatures(site, [46]);
     site.simulator.setState({ tempC: 42 });
     await site.restartController();
     assert.equal(site.getDirection(), 'idle');
   });
 
-  it('lets the charge resume below the clear level', async t => {
-    const site = await startOverheatedSite(t);
-    site.simulator.setState({ tempC: 38 });
-    await site.runCycle();
+  it('resumes after an isolated outlier', async t => {
+    const site = await startCharge(t);
+    await runTemperatures(site, [46, 22]);
+    assert.equal(site.getDirection(), 'charge');
+  });
+
+  for (const tempC of [46, -1]) {
+    it(`ends at the third reading of ${tempC} °C, and the prior mode returns`, async t => {
+      const sample = await runTemperatures(await startCharge(t), [tempC, tempC, tempC]);
+      assertFields(sample, { mode: 'selfConsumption', runningAction: null });
+    });
+  }
+});
+
+describe('a charge slot outside its temperature window', () => {
+  const OVERHEATING_EPISODE_C = [46, 46, 46, 22, 22, 22, 22];
+  const listResults = site =>
+    site.listOutbox('slotResults').map(({ status, reason }) => [status, reason]);
+
+  async function runOverheatedSlot(t, mode = 'arbitrage') {
+    const site = await startControlledSite(t, { config: { slots: [buildSlot()] } });
+    await site.sendCommand({ type: 'setMode', mode });
+    await runTemperatures(site, OVERHEATING_EPISODE_C);
+    return site;
+  }
+
+  it('fails at once with the reason', async t => {
+    const site = await runOverheatedSlot(t);
+    assert.deepEqual(listResults(site).at(-1), ['failed', 'TEMPERATURE_TOO_HIGH']);
+  });
+
+  it('does not resume after cooling and a restart', async t => {
+    const site = await runOverheatedSlot(t);
+    await site.restartController();
+    assert.equal(site.getDirection(), 'idle');
+  });
+
+  it('reports nothing more at its end', async t => {
+    const site = await runOverheatedSlot(t);
+    const expectedResults = listResults(site);
+    await site.runCycleAfter(61);
+    assert.deepEqual(listResults(site), expectedResults);
+  });
+
+  it('does not fail in a mode that runs no slots', async t => {
+    assert.deepEqual(listResults(await runOverheatedSlot(t, 'manual')), []);
+  });
+});
+
+describe('a frozen battery', () => {
+  it('continues a manual discharge', async t => {
+    const site = await startControlledSite(t);
+    await site.sendCommand(DISCHARGE_COMMAND);
+    assert.equal((await runTemperatures(site, [-1, -1, -1])).mode, 'manual');
+  });
+
+  it('charges its backup reserve again after thawing', async t => {
+    const site = await startControlledSite(t);
+    await site.sendCommand({ type: 'setMode', mode: 'backupReserve' });
+    await runTemperatures(site, [-1, -1, -1, 8, 8, 8]);
     assert.equal(site.getDirection(), 'charge');
   });
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { INITIAL_TEMPERATURE_STATE } from '@komora/domain/temperatureMonitor';
 import { updateSlotExecution } from '../../src/control/slotExecution.js';
 import { selectTarget } from '../../src/control/targetSelection.js';
 import {
@@ -19,7 +20,11 @@ function listResults(fieldsByMinute, slots = [CHARGE_SLOT]) {
   return Object.entries(fieldsByMinute).flatMap(([minute, fields]) => {
     const defaults = { mode: 'arbitrage', slots, measuredPowerKW: 2, controlFailure: null };
     const snapshot = buildSnapshot({ ...defaults, minute: Number(minute), ...fields });
-    execution = updateSlotExecution(execution, { ...snapshot, selection: selectTarget(snapshot) });
+    execution = updateSlotExecution(execution, {
+      ...snapshot,
+      selection: selectTarget(snapshot),
+      temperature: INITIAL_TEMPERATURE_STATE,
+    });
     return execution.results.map(({ status, energyKWh, reason }) => [status, energyKWh, reason]);
   });
 }

@@ -1,3 +1,4 @@
+import { findTerminationReason } from '@komora/domain/temperatureMonitor';
 import { createAlarmEvent, updateAlarmEpisodes } from '../alarms/alarmEpisodes.js';
 import { listDeviceFaultAlarms, listGridEvents } from '../alarms/gatewayAlarms.js';
 import { executeCommand } from './commandExecution.js';
@@ -36,14 +37,21 @@ function recordReading({ reading, nowMs }, { store }) {
   );
 }
 
-/** A manual action also ends when its deadline cannot be judged or control has been given up. */
-function expireManualAction({ reading, nowMs, isClockReliable, controlState }, { store }) {
-  const { ownerSettings } = store.getState();
-  if (!ownerSettings.manualAction) {
-    return;
-  }
+function shouldEndManualAction({ action, endsAtMs }, temperature, cycle) {
+  const { reading, nowMs, isClockReliable, controlState } = cycle;
   const hasLostControl = reading !== null && controlState !== 'enabled';
-  if (nowMs >= ownerSettings.manualAction.endsAtMs || !isClockReliable || hasLostControl) {
+  return (
+    nowMs >= endsAtMs ||
+    !isClockReliable ||
+    hasLostControl ||
+    findTerminationReason(temperature, action) !== null
+  );
+}
+
+function endManualActionIfDue(cycle, { store }) {
+  const { ownerSettings, temperature } = store.getState();
+  const { manualAction } = ownerSettings;
+  if (manualAction && shouldEndManualAction(manualAction, temperature, cycle)) {
     store.updateState({ ownerSettings: { ...ownerSettings, manualAction: null } });
   }
 }
@@ -79,6 +87,7 @@ function recordSlotProgress({ reading, nowMs, isClockReliable }, controlFailure,
     slots: state.config.slots,
     mode: state.ownerSettings.mode,
     selection: state.selection,
+    temperature: state.temperature,
     controlFailure,
     measuredPowerKW: reading?.powerKW,
   });
@@ -104,7 +113,7 @@ export async function runControlCycle(dependencies, command = null) {
   if (cycle.reading) {
     recordReading(cycle, dependencies);
   }
-  expireManualAction(cycle, dependencies);
+  endManualActionIfDue(cycle, dependencies);
 
   const isCommandApplied = command !== null && (await executeCommand(command, cycle, dependencies));
   const controlFailure = isCommandApplied ? null : await enforceTarget(cycle, dependencies);

@@ -8,7 +8,9 @@ import { updateGridState } from './gridState.js';
 /** Returns the fields of `state` that one device reading advances. */
 export function observeReading(state, reading, nowMs) {
   const site = state.config?.site;
-  const grid = updateGridState(state.grid, { ...reading, ...state.ownerSettings }, nowMs);
+  // The reading that first shows an outage may lack the SOC to recharge to afterwards.
+  const socPct = reading.socPct ?? state.plausibility.socPct;
+  const grid = updateGridState(state.grid, { ...reading, ...state.ownerSettings, socPct }, nowMs);
   // Thresholds and capacity are unknown until the first config arrives.
   const temperature = site
     ? updateTemperatureState(state.temperature, reading, {
@@ -36,10 +38,11 @@ export function observeReading(state, reading, nowMs) {
 export function buildSnapshot(state, { reading, nowMs, isClockReliable, controlState }) {
   const { mode, socMin, socMax, manualAction } = state.ownerSettings;
   const { site, slots, outages } = state.config;
+  const unfinishedSlots = slots.filter(slot => !state.finishedSlotIds.includes(slot.id));
   return {
     nowMs,
     site,
-    slots: isClockReliable ? slots : [],
+    slots: isClockReliable ? unfinishedSlots : [],
     outages: isClockReliable ? outages : { ...outages, windows: [] },
     mode,
     manualAction,

@@ -68,7 +68,8 @@ function listOpenRuns({ slotRun, finishedSlotIds }, { slots, nowMs }) {
 
 /**
  * Advances `{slotRun, finishedSlotIds}` by one control cycle, and returns them with the `results`
- * to report. `cycle` is `{nowMs, slots, mode, selection, controlFailure, measuredPowerKW}`.
+ * to report. `cycle` is `{nowMs, slots, mode, selection, temperature, controlFailure,
+ * measuredPowerKW}`.
  */
 export function updateSlotExecution(execution, cycle) {
   const { slots, nowMs } = cycle;
@@ -92,10 +93,9 @@ export function updateSlotExecution(execution, cycle) {
     slotRun = { ...run, hasStarted, blockingReason, measuredPowerKW: cycle.measuredPowerKW ?? 0 };
   }
 
-  const endedSlotIds = slots.filter(slot => toRange(slot).endMs <= nowMs).map(slot => slot.id);
   return {
     slotRun,
-    finishedSlotIds: finishedSlotIds.filter(id => endedSlotIds.includes(id)),
+    finishedSlotIds: finishedSlotIds.filter(id => slots.some(slot => slot.id === id)),
     results,
   };
 }

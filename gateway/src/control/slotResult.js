@@ -1,3 +1,4 @@
+import { findTerminationReason } from '@komora/domain/temperatureMonitor';
 import { toIsoString, toRange } from '@komora/domain/time';
 import { findCurrentSlot } from './actionRequest.js';
 
@@ -48,12 +49,17 @@ export function buildSlotResult(run, { status, reason }, nowMs) {
   return { slotId: run.slot.id, status, energyKWh, reason, ts: toIsoString(nowMs) };
 }
 
-/** Returns the final result of `run`, or null while its slot is still the current one. */
-export function findFinalResult(run, { slots, nowMs }) {
+/** Returns the final result of `run`, or null while its slot can still be executed. */
+export function findFinalResult(run, { slots, temperature, nowMs }) {
   if (nowMs >= toRange(run.slot).endMs) {
     return buildSlotResult(run, evaluateRun(run), nowMs);
   }
-  return findCurrentSlot(slots, nowMs)?.id === run.slot.id
-    ? null
-    : buildSlotResult(run, { status: 'skipped', reason: 'SLOT_REMOVED' }, nowMs);
+  if (findCurrentSlot(slots, nowMs)?.id !== run.slot.id) {
+    return buildSlotResult(run, { status: 'skipped', reason: 'SLOT_REMOVED' }, nowMs);
+  }
+  // A slot that something else has displaced, such as another mode, has not failed.
+  const reason = findTerminationReason(temperature, run.slot.action);
+  return reason && reason === run.blockingReason
+    ? buildSlotResult(run, { status: 'failed', reason }, nowMs)
+    : null;
 }
