@@ -9,7 +9,7 @@ import Button from '../common/Button';
 import ConfirmationSheet from '../common/ConfirmationSheet';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
-import TextField from '../common/TextField';
+import PasswordField from './PasswordField';
 import RequestErrorBanner from './RequestErrorBanner';
 
 const CONSEQUENCE_ICONS = {
@@ -47,13 +47,10 @@ export default function DeletionRequestForm({ onRequest }) {
         message={t('access.deletion.intro')}
       />
       <RequestErrorBanner error={form.requestError} />
-      <TextField
-        secure
-        control={form.control}
+      <PasswordField
+        form={form}
         name="password"
         label={t('access.password.current')}
-        icon="lock-outline"
-        autoComplete="current-password"
         onSubmitEditing={askForConfirmation}
       />
       <RowGroup>

@@ -6,6 +6,7 @@ import { signInSchema } from '../../utils/accountSchemas';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import TextField from '../common/TextField';
+import PasswordField from './PasswordField';
 import RequestErrorBanner from './RequestErrorBanner';
 
 export default function SignInForm() {
@@ -34,16 +35,11 @@ export default function SignInForm() {
         submitBehavior="submit"
         onSubmitEditing={() => passwordInputRef.current.focus()}
       />
-      <TextField
-        secure
+      <PasswordField
         ref={passwordInputRef}
-        control={form.control}
+        form={form}
         name="password"
-        icon="lock-outline"
         label={t('access.signIn.password')}
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
       />
       <Button
         label={t('access.signIn.submit')}

@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
-import TextField from '../../components/common/TextField';
 import StackScreen from '../../components/layout/StackScreen';
+import PasswordField from '../../components/security/PasswordField';
 import RequestErrorBanner from '../../components/security/RequestErrorBanner';
 import useAccount from '../../hooks/useAccount';
 import usePasswordForm from '../../hooks/usePasswordForm';
@@ -40,39 +40,26 @@ export default function PasswordScreen({ navigation }) {
   return (
     <StackScreen title={t('access.password.title')}>
       <RequestErrorBanner error={form.requestError} />
-      <TextField
-        secure
-        control={form.control}
+      <PasswordField
+        form={form}
         name="currentPassword"
-        icon="lock-outline"
         label={t('access.password.current')}
-        autoComplete="current-password"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => newInputRef.current.focus()}
+        nextInputRef={newInputRef}
       />
-      <TextField
-        secure
+      <PasswordField
+        isNew
         ref={newInputRef}
-        control={form.control}
+        form={form}
         name="newPassword"
-        icon="lock-plus-outline"
         label={t('access.password.new')}
-        autoComplete="new-password"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => repeatedInputRef.current.focus()}
+        nextInputRef={repeatedInputRef}
       />
-      <TextField
-        secure
+      <PasswordField
+        isNew
         ref={repeatedInputRef}
-        control={form.control}
+        form={form}
         name="repeatedPassword"
-        icon="lock-check-outline"
         label={t('access.password.repeat')}
-        autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={form.submitForm}
       />
       <Banner
         tone="primary"
