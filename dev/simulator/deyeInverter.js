@@ -1,9 +1,11 @@
 import { readBattery } from './batteryModel.js';
-import { packBytes, placeValues } from './registerEncoding.js';
+import { packBytes, toRegisterBlock } from './registerEncoding.js';
 
 const UNIT_ID = 1;
 const SERIAL_NUMBER = 'SIM0000001';
 const SLOT_INDEXES = [0, 1, 2, 3, 4, 5];
+// Sunday first, as dayjs counts.
+const WEEKDAY_FLAGS = [0x80, 0x02, 0x04, 0x08, 0x10, 0x20, 0x40];
 const EXPORT_FIRST_MODE = 0;
 const AUXILIARY_SUPPLY_FAULT_WORD = 1 << 9;
 const BMS_FAULT_WORD = 0x0004;
@@ -55,7 +57,7 @@ function encodeMeasurements({ state, reading, wallClock }) {
 /** Returns the behaviour of a Deye hybrid with a Deye battery, for one register `layout`. */
 export function createDeyeInverter(layout, { maxPowerKW, cutoffSocPct }) {
   const addresses = layout.settings;
-  const fillSlots = (address, value) => placeValues(address, Array(6).fill(value));
+  const fillSlots = (address, value) => toRegisterBlock(address, Array(6).fill(value));
   const settings = {
     [addresses.maxChargeCurrent]: maxPowerKW * 24,
     [addresses.controlBasis]: 1,
@@ -65,15 +67,16 @@ export function createDeyeInverter(layout, { maxPowerKW, cutoffSocPct }) {
     [addresses.workMode]: 2,
     [addresses.exportLimit]: maxPowerKW * 1000,
     [addresses.timeOfUseEnable]: 0x00ff,
-    ...placeValues(addresses.slotStart, [100, 500, 900, 1300, 1700, 2100]),
+    ...toRegisterBlock(addresses.slotStart, [100, 500, 900, 1300, 1700, 2100]),
     ...fillSlots(addresses.slotPower, maxPowerKW * 1000),
     ...fillSlots(addresses.slotSoc, 30),
     ...fillSlots(addresses.slotFlags, 0),
   };
 
   function getActiveSlot(wallClock) {
+    const requiredFlags = 1 | WEEKDAY_FLAGS[wallClock.day()];
     // With the table off, the inverter keeps the battery full for backup.
-    if ((settings[addresses.timeOfUseEnable] & 1) === 0) {
+    if ((settings[addresses.timeOfUseEnable] & requiredFlags) !== requiredFlags) {
       return { socPct: 100, powerKW: 0, chargesFromGrid: true };
     }
     const hhmm = wallClock.hour() * 100 + wallClock.minute();
@@ -107,10 +110,10 @@ export function createDeyeInverter(layout, { maxPowerKW, cutoffSocPct }) {
     return {
       ...settings,
       0: layout.deviceType,
-      ...placeValues(3, packBytes(SERIAL_NUMBER)),
-      ...layout.placeMeasurements(encodeMeasurements(snapshot)),
+      ...toRegisterBlock(3, packBytes(SERIAL_NUMBER)),
+      ...layout.mapMeasurements(encodeMeasurements(snapshot)),
       10002: 1,
-      ...placeValues(10043, [cellTempMaxC, cellTempMinC].map(encodeTemperature)),
+      ...toRegisterBlock(10043, [cellTempMaxC, cellTempMinC].map(encodeTemperature)),
     };
   }
 

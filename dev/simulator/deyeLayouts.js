@@ -1,6 +1,6 @@
 // Written from the protocol documents and not imported from the driver, so that a wrong address
 // in either of the two fails a test.
-import { placeValues } from './registerEncoding.js';
+import { toRegisterBlock } from './registerEncoding.js';
 
 export const THREE_PHASE_LAYOUT = {
   deviceType: 0x0500,
@@ -18,18 +18,18 @@ export const THREE_PHASE_LAYOUT = {
     slotSoc: 166,
     slotFlags: 172,
   },
-  placeMeasurements: values => ({
-    ...placeValues(20, values.ratedPower),
-    ...placeValues(62, values.clock),
+  mapMeasurements: values => ({
+    ...toRegisterBlock(20, values.ratedPower),
+    ...toRegisterBlock(62, values.clock),
     115: values.shutdownSoc,
-    ...placeValues(210, values.bms),
+    ...toRegisterBlock(210, values.bms),
     224: values.soh,
     541: values.heatSinkTemp,
     552: values.isGridRelayClosed ? 0b101 : 0b001,
-    ...placeValues(555, values.faults),
-    ...placeValues(586, [values.batteryTemp, values.batteryVoltage, values.soc]),
-    ...placeValues(590, [values.batteryPower, values.batteryCurrent]),
-    ...placeValues(598, Array(3).fill(values.gridVoltage)),
+    ...toRegisterBlock(555, values.faults),
+    ...toRegisterBlock(586, [values.batteryTemp, values.batteryVoltage, values.soc]),
+    ...toRegisterBlock(590, [values.batteryPower, values.batteryCurrent]),
+    ...toRegisterBlock(598, Array(3).fill(values.gridVoltage)),
     653: values.loadPower,
     667: values.generatorPower,
   }),
@@ -51,19 +51,19 @@ export const SINGLE_PHASE_LAYOUT = {
     slotSoc: 268,
     slotFlags: 274,
   },
-  placeMeasurements: values => ({
-    ...placeValues(16, values.ratedPower),
-    ...placeValues(22, values.clock),
+  mapMeasurements: values => ({
+    ...toRegisterBlock(16, values.ratedPower),
+    ...toRegisterBlock(22, values.clock),
     91: values.heatSinkTemp,
-    ...placeValues(103, values.faults),
+    ...toRegisterBlock(103, values.faults),
     150: values.gridVoltage,
     166: values.generatorPower,
     178: values.loadPower,
-    ...placeValues(182, [values.batteryTemp, values.batteryVoltage, values.soc]),
-    ...placeValues(190, [values.batteryPower, values.batteryCurrent]),
+    ...toRegisterBlock(182, [values.batteryTemp, values.batteryVoltage, values.soc]),
+    ...toRegisterBlock(190, [values.batteryPower, values.batteryCurrent]),
     194: values.isGridRelayClosed ? 1 : 0,
     197: values.soh,
     217: values.shutdownSoc,
-    ...placeValues(312, values.bms),
+    ...toRegisterBlock(312, values.bms),
   }),
 };

@@ -1,5 +1,5 @@
 /** Returns `values` as consecutive registers from `firstAddress`, keyed by address. */
-export function placeValues(firstAddress, values) {
+export function toRegisterBlock(firstAddress, values) {
   return Object.fromEntries(values.map((value, index) => [firstAddress + index, value]));
 }
 

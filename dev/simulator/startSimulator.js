@@ -24,9 +24,19 @@ export async function startSimulator({
   const simulation = createSimulation({ inverter, initialState, clock });
   const registerFaults = { overrides: {}, unreadableAddresses: [], ignoredWriteAddresses: [] };
   const writeLog = [];
+  let registerCache = null;
+
+  // One reading is several requests, and encoding the registers is the slowest part of each.
+  function getRegisters() {
+    if (registerCache?.timeMs !== clock.now()) {
+      const snapshot = simulation.takeSnapshot();
+      registerCache = { timeMs: snapshot.nowMs, registers: inverter.getRegisters(snapshot) };
+    }
+    return registerCache.registers;
+  }
 
   function getRegisterValues(firstAddress, count) {
-    const registers = inverter.getRegisters(simulation.takeSnapshot());
+    const registers = getRegisters();
     return Array.from({ length: count }, (_, index) => {
       const address = firstAddress + index;
       return toRegisterValue(registerFaults.overrides[address] ?? registers[address] ?? 0);
@@ -35,6 +45,12 @@ export async function startSimulator({
 
   function setRegister(address, value) {
     inverter.writeRegister({ address, value, nowMs: simulation.takeSnapshot().nowMs });
+    registerCache = null;
+  }
+
+  function setState(changes) {
+    simulation.setState(changes);
+    registerCache = null;
   }
 
   function assertUnitId({ unitId, address }) {
@@ -69,7 +85,7 @@ export async function startSimulator({
     ...server,
     deviceOptions: { driver, transport, host: server.host, port: server.port },
     getState: () => simulation.takeSnapshot().state,
-    setState: simulation.setState,
+    setState,
     getRegister: address => getRegisterValues(address, 1)[0],
     setRegister,
     setRegisterFaults: changes => void Object.assign(registerFaults, changes),

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@komora/domain/time';
-import { packBytes, placeValues } from './registerEncoding.js';
+import { packBytes, toRegisterBlock } from './registerEncoding.js';
 import { EXCEPTION_CODES, ModbusException } from './startModbusServer.js';
 
 const UNIT_IDS = { system: 100, battery: 225, vebus: 227 };
@@ -9,6 +9,7 @@ const SETPOINT_ADDRESSES = [37, 40, 41];
 const MINIMUM_SOC_ADDRESS = 2901;
 const ESS_MODE_ADDRESS = 2902;
 const EXTERNAL_CONTROL_MODE = 3;
+const RECHARGE_MARGIN_PCT = 5;
 
 function getUnitId(address) {
   if (address < 256) {
@@ -29,16 +30,16 @@ function encodeMeasurements({ state, reading }, phaseCount) {
   const encodeLimit = powerKW => Math.ceil((powerKW * 10000) / reading.voltageV);
   const phaseLoadW = (reading.loadPowerKW * 1000) / phaseCount;
   return {
-    ...placeValues(23, Array(phaseCount).fill(phaseLoadW / 10)),
+    ...toRegisterBlock(23, Array(phaseCount).fill(phaseLoadW / 10)),
     28: phaseCount,
-    ...placeValues(31, state.inverterFault ? [2, 17] : [3, 0]),
+    ...toRegisterBlock(31, state.inverterFault ? [2, 17] : [3, 0]),
     262: encodeTemperature(reading.tempC),
-    ...placeValues(304, [reading.sohPct * 10, 560]),
-    ...placeValues(307, [reading.chargeLimitKW, reading.dischargeLimitKW].map(encodeLimit)),
-    ...placeValues(318, [reading.cellTempMinC, reading.cellTempMaxC].map(encodeTemperature)),
+    ...toRegisterBlock(304, [reading.sohPct * 10, 560]),
+    ...toRegisterBlock(307, [reading.chargeLimitKW, reading.dischargeLimitKW].map(encodeLimit)),
+    ...toRegisterBlock(318, [reading.cellTempMinC, reading.cellTempMaxC].map(encodeTemperature)),
     323: state.bmsFault ? 2 : 0,
-    ...placeValues(800, packBytes(PORTAL_ID)),
-    ...placeValues(817, Array(phaseCount).fill(phaseLoadW)),
+    ...toRegisterBlock(800, packBytes(PORTAL_ID)),
+    ...toRegisterBlock(817, Array(phaseCount).fill(phaseLoadW)),
     826: encodeActiveInput(state),
     840: reading.voltageV * 10,
     841: reading.currentA * 10,
@@ -57,10 +58,19 @@ export function createVictronSystem({ phaseCount = 1 }) {
     ...Object.fromEntries(SETPOINT_ADDRESSES.map(address => [address, 0])),
   };
   let setpointWrittenAtMs = -Infinity;
+  let isRecharging = false;
 
-  function selectTarget({ loadPowerKW, nowMs }) {
+  function selectAutomaticTarget({ socPct, maxPowerKW }) {
+    const socMin = settings[MINIMUM_SOC_ADDRESS] / 10;
+    isRecharging = socPct < socMin - (isRecharging ? 0 : RECHARGE_MARGIN_PCT);
+    return isRecharging
+      ? { action: 'charge', powerKW: maxPowerKW, socMax: socMin }
+      : { action: 'selfConsumption', socMin };
+  }
+
+  function selectTarget({ state, loadPowerKW, nowMs }) {
     if (settings[ESS_MODE_ADDRESS] !== EXTERNAL_CONTROL_MODE) {
-      return { action: 'selfConsumption', socMin: settings[MINIMUM_SOC_ADDRESS] / 10 };
+      return selectAutomaticTarget(state);
     }
     // Without a fresh setpoint the inverter goes to pass-through.
     if (nowMs - setpointWrittenAtMs >= SETPOINT_TIMEOUT_MS) {

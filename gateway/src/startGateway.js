@@ -73,6 +73,9 @@ export async function startGateway({
   await poller
     .synchronizeConfig(STARTUP_SYNC_TIMEOUT_MS)
     .catch(error => logger.warn({ err: error }, 'Starting without the backend'));
+  if (controlEnabled && store.getState().config?.site.gridImportLimitKW === null) {
+    logger.warn('The site has no gridImportLimitKW, so charging can trip the main breaker');
+  }
   await runCycle();
   const loops = [
     runControlLoop(),

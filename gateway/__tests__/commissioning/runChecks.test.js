@@ -150,6 +150,11 @@ describe('runChecks', () => {
     assert.match(failures, /^sign: SOC changed by -2 % at 1.00 kW, .* opposite sign\.$/);
   });
 
+  it('warns about a site without gridImportLimitKW', async t => {
+    const warnings = await formatResults(await startSimulatedDevice(t), { status: 'warning' });
+    assert.match(warnings, /^import limit: Not set, so charging draws 5 kW on top of the load.*$/);
+  });
+
   it('names a wrong key', async t => {
     const options = { gatewayKey: 'kgw_wrong' };
     assert.match(await formatResults(await startSimulatedDevice(t), options), /^key: .*$/);

@@ -102,9 +102,40 @@ describe('an external change of the settings', () => {
 });
 
 describe('a settings conflict', () => {
-  it('stops all writes', async t => {
+  async function startConflict(t) {
     const site = await startControlledSite(t);
     await changeSettingsThreeTimes(site, 1);
+    return site;
+  }
+
+  it('survives a restart', async t => {
+    const site = await startConflict(t);
+    assert.equal((await site.restartController()).controlState, 'conflict');
+  });
+
+  it('ends after 30 minutes', async t => {
+    const site = await startConflict(t);
+    assert.equal((await site.runCycleAfter(29)).controlState, 'conflict');
+    assert.equal((await site.runCycleAfter(1)).controlState, 'enabled');
+  });
+
+  it('ends when the gateway is started once with control disabled', async t => {
+    const site = await startConflict(t);
+    await site.restartController({ controlEnabled: false });
+    assert.equal((await site.restartController()).controlState, 'enabled');
+  });
+
+  it('makes the settings at its end the ones to restore', async t => {
+    const site = await startConflict(t);
+    changeSettingsExternally(site);
+    const expectedSettings = await site.readSettings();
+    await site.runCycleAfter(30);
+    await site.stopController();
+    assert.deepEqual(await site.readSettings(), expectedSettings);
+  });
+
+  it('stops all writes', async t => {
+    const site = await startConflict(t);
     const expectedWriteCount = site.simulator.writeLog.length;
     await changeSettingsThreeTimes(site, 1);
     await site.sendCommand(CHARGE_COMMAND);

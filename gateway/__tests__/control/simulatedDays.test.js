@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { getHouseholdLoadKW } from '@komora/dev/simulator/householdLoad.js';
 import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
+import { findCurrentSlot } from '../../src/control/actionRequest.js';
 import { DRIVER_NAMES } from '../../src/drivers/createDriver.js';
 import { buildSlot, buildWindow, getTimeMs } from '../support/controlBuilders.js';
 import { startControlledSite } from '../support/controlledSite.js';
 
 const DAY_MIN = 24 * 60;
-const DEYE_STEP_MS = 2.5 * MINUTE_MS;
+const DEYE_STEP_MS = 5 * MINUTE_MS;
+const IDLE_STEP_MS = 30 * MINUTE_MS;
 // A Victron setpoint expires after 60 s.
 const VICTRON_STEP_MS = 50 * SECOND_MS;
 
@@ -31,13 +33,16 @@ describe('an arbitrage day with two cycles', { concurrency: true }, () => {
     it(`completes with fewer than 100 persistent writes on ${driver}`, async t => {
       const site = await startControlledSite(t, {
         driver,
-        stepMs: driver === 'victron-gx' ? VICTRON_STEP_MS : DEYE_STEP_MS,
         battery: { socPct: 20, fixedLoadKW: null },
         config: { slots, site: { gridImportLimitKW: 5 } },
       });
       await site.sendCommand({ type: 'setMode', mode: 'arbitrage' });
       const initialWriteCount = site.simulator.countPersistentWrites();
-      await site.runMinutes(DAY_MIN);
+      const slotStepMs = driver === 'victron-gx' ? VICTRON_STEP_MS : DEYE_STEP_MS;
+      for (let hour = 0; hour < 24; hour += 1) {
+        const isInSlot = findCurrentSlot(slots, site.clock.now()) !== null;
+        await site.runMinutes(60, isInSlot ? slotStepMs : IDLE_STEP_MS);
+      }
 
       const doneResults = site.listOutbox('slotResults').filter(({ status }) => status === 'done');
       const writeCount = site.simulator.countPersistentWrites() - initialWriteCount;
@@ -63,16 +68,15 @@ describe('a day without internet', { concurrency: true }, () => {
   /** Resolves to the lowest SOC during the day's two outages. socMin is 20. */
   async function measureLowestOutageSocPct(t, outages) {
     const site = await startControlledSite(t, {
-      stepMs: DEYE_STEP_MS,
       battery: { fixedLoadKW: null },
       config: { outages },
     });
     const outageSamples = [];
     let minute = 0;
     for (const [startMinute, endMinute] of OUTAGE_MINUTES) {
-      await site.runMinutes(startMinute - minute);
+      await site.runMinutes(startMinute - minute, DEYE_STEP_MS);
       site.simulator.setState({ gridOnline: false });
-      outageSamples.push(...(await site.runMinutes(endMinute - startMinute)));
+      outageSamples.push(...(await site.runMinutes(endMinute - startMinute, DEYE_STEP_MS)));
       site.simulator.setState({ gridOnline: true });
       minute = endMinute;
     }

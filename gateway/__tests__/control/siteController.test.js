@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@komora/domain/time';
@@ -35,6 +35,16 @@ describe('after a restart during a manual charge', () => {
     const expectedResults = site.listOutbox('commandResults');
     await site.restartController();
     assert.deepEqual(site.listOutbox('commandResults'), expectedResults);
+  });
+
+  it('the charge ends on time although the state can no longer be saved', async t => {
+    const site = await startChargingSite(t);
+    const statePath = path.join(site.stateDirectory, 'state.json');
+    rmSync(statePath);
+    mkdirSync(statePath);
+    await site.restartController();
+    await site.runCycleAfter(30);
+    assert.equal(site.getDirection(), 'discharge');
   });
 
   it('the backup copy replaces a corrupt state file', async t => {

@@ -9,6 +9,7 @@ import {
   startSimulatedDevice,
 } from '../support/simulatedDevice.js';
 
+const RESERVE = buildDriverTarget('idle', { endsAtMs: null, reserve: { socPct: 50, powerKW: 1 } });
 const CASES = [
   { name: 'self-consumption', target: buildDriverTarget('selfConsumption'), powerKW: -LOAD_KW },
   { name: 'charge', target: buildDriverTarget('charge'), powerKW: 3 },
@@ -20,6 +21,7 @@ const CASES = [
   { name: 'discharge', target: buildDriverTarget('discharge'), powerKW: -3 },
   { name: 'idle', target: buildDriverTarget('idle'), powerKW: 0 },
   { name: 'open-ended idle', target: buildDriverTarget('idle', { endsAtMs: null }), powerKW: 0 },
+  { name: 'reserve', target: RESERVE, powerKW: 0 },
 ];
 
 for (const driver of DRIVER_NAMES) {
@@ -32,6 +34,7 @@ for (const driver of DRIVER_NAMES) {
           const device = await startDevice(t);
           await device.applyTarget(first.target);
           device.clock.advance(10 * SECOND_MS);
+          device.simulator.setState({ socPct: 50 });
           await device.applyTarget(second.target);
           assert.equal(device.getPowerKW(), second.powerKW);
         });
@@ -90,6 +93,16 @@ for (const driver of DRIVER_NAMES) {
         assert.equal(device.getPowerKW(), 0);
       });
     }
+
+    it('leaves the device to recharge a reserve after an outage when the gateway dies', async t => {
+      const { applyTarget, simulator, clock } = await startDevice(t);
+      await applyTarget(RESERVE);
+      simulator.setState({ gridOnline: false });
+      clock.advance(HOUR_MS);
+      simulator.setState({ gridOnline: true });
+      clock.advance(2 * HOUR_MS);
+      assert.equal(simulator.getState().socPct, 50);
+    });
 
     it('keeps a charge running while it is reapplied', async t => {
       const device = await startDevice(t);

@@ -2,17 +2,17 @@ import { startSimulator } from '@komora/dev/simulator/startSimulator.js';
 import { getPowerDirection } from '@komora/domain/telemetry';
 import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
 import { openSiteController } from '../../src/control/siteController.js';
-import { createDriver } from '../../src/drivers/createDriver.js';
 import { buildCommand, buildConfig, SILENT_LOGGER, START_MS } from './controlBuilders.js';
 import { createManualClock } from './manualClock.js';
 import { createStateDirectory } from './stateDirectory.js';
+import { createTestDriver } from './testDriver.js';
 
 /**
  * Connects a site controller to a simulator through a real driver, without a backend. Time passes
- * only in `runCycleAfter` and in `runMinutes`, which runs one control cycle per `stepMs`.
+ * only in `runCycleAfter` and in `runMinutes`.
  */
 export async function startControlledSite(testContext, options = {}) {
-  const { driver: driverName, battery, config, driverOptions, stepMs = 30 * SECOND_MS } = options;
+  const { driver: driverName, battery, config, driverOptions } = options;
   const clock = createManualClock(START_MS);
   const stateDirectory = createStateDirectory();
   const simulator = await startSimulator({
@@ -25,7 +25,7 @@ export async function startControlledSite(testContext, options = {}) {
   let controller;
 
   async function openController({ controlEnabled = true }) {
-    driver = createDriver({ ...simulator.deviceOptions, writeGapMs: 0, ...driverOptions });
+    driver = createTestDriver(simulator, driverOptions);
     const logger = SILENT_LOGGER;
     controller = await openSiteController({
       driver,
@@ -54,8 +54,8 @@ export async function startControlledSite(testContext, options = {}) {
     getDirection: () => getPowerDirection(simulator.getState().powerKW),
     stopController: () => controller.close(),
 
-    /** Resolves to the sample of each cycle. */
-    async runMinutes(minuteCount) {
+    /** Runs one cycle per `stepMs` and resolves to the samples. */
+    async runMinutes(minuteCount, stepMs = 30 * SECOND_MS) {
       const samples = [];
       for (let elapsedMs = 0; elapsedMs < minuteCount * MINUTE_MS; elapsedMs += stepMs) {
         clock.advanceTime(stepMs);

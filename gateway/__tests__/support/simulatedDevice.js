@@ -1,6 +1,6 @@
 import { startSimulator } from '@komora/dev/simulator/startSimulator.js';
 import { MINUTE_MS } from '@komora/domain/time';
-import { createDriver } from '../../src/drivers/createDriver.js';
+import { createTestDriver } from './testDriver.js';
 
 // 12:02 in Kyiv.
 export const START_MS = Date.parse('2026-01-15T10:02:00Z');
@@ -29,7 +29,7 @@ export async function startSimulatedDevice(testContext, options = {}) {
     clock,
     state: { fixedLoadKW: LOAD_KW, ...state },
   });
-  const driver = createDriver({ ...simulator.deviceOptions, writeGapMs: 0, ...driverOptions });
+  const driver = createTestDriver(simulator, driverOptions);
   testContext.after(() => driver.close().then(simulator.close));
 
   const site = { maxPowerKW: 5, exportAllowed: true, ...options.site };

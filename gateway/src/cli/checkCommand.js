@@ -3,7 +3,8 @@ import { runChecks } from '../commissioning/runChecks.js';
 import { createDriver } from '../drivers/createDriver.js';
 import { systemClock } from '../systemClock.js';
 import { addBackendOptions } from './backendOptions.js';
-import { addDeviceOptions, createIntegerParser } from './deviceOptions.js';
+import { addDeviceOptions } from './deviceOptions.js';
+import { createIntegerParser } from './optionParsers.js';
 
 async function printChecks({ backendUrl = '', watchSeconds, ...deviceOptions }) {
   const driver = createDriver(deviceOptions);

@@ -1,28 +1,8 @@
-import { InvalidArgumentError, Option } from 'commander';
-import { isIntegerInRange } from '@komora/domain/limits';
+import { Option } from 'commander';
 import { DEFAULT_DEVICE_OPTIONS, DRIVER_NAMES } from '../drivers/createDriver.js';
 import { TEMPERATURE_OFFSETS } from '../drivers/deye/deyeTelemetry.js';
 import { TRANSPORTS } from '../drivers/modbus/transports.js';
-
-export function createIntegerParser(min, max) {
-  return text => {
-    const value = text.trim() === '' ? NaN : Number(text);
-    if (!isIntegerInRange(value, { min, max })) {
-      throw new InvalidArgumentError(`Expected an integer from ${min} to ${max}.`);
-    }
-    return value;
-  };
-}
-
-function createChoiceParser(choices) {
-  return text => {
-    const choice = choices.find(candidate => String(candidate) === text.trim().toLowerCase());
-    if (choice === undefined) {
-      throw new InvalidArgumentError(`Expected one of ${choices.join(', ')}.`);
-    }
-    return choice;
-  };
-}
+import { createChoiceParser, createIntegerParser } from './optionParsers.js';
 
 const TRANSPORT_NAMES = Object.keys(TRANSPORTS);
 const trimText = text => text.trim();

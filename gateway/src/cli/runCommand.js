@@ -6,9 +6,11 @@ import {
   DEFAULT_UPLOAD_INTERVAL_MS,
   startGateway,
 } from '../startGateway.js';
-import { systemClock } from '../systemClock.js';
 import { addBackendOptions } from './backendOptions.js';
-import { addDeviceOptions, createIntegerParser } from './deviceOptions.js';
+import { addDeviceOptions } from './deviceOptions.js';
+import { createChoiceParser, createIntegerParser } from './optionParsers.js';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 function parseDirectory(text) {
   if (text.trim() === '') {
@@ -22,9 +24,9 @@ const RUN_OPTIONS = [
     .env('GATEWAY_STATE_DIRECTORY')
     .argParser(parseDirectory)
     .makeOptionMandatory(),
-  new Option('--control <state>', 'whether the gateway may write to the inverter')
+  new Option('--control <state>', 'enabled permits register writes; disabled only monitors')
     .env('GATEWAY_CONTROL')
-    .choices(['enabled', 'disabled'])
+    .argParser(createChoiceParser(['enabled', 'disabled']))
     .default('disabled'),
   new Option('--read-interval-ms <ms>', 'interval of the control cycle')
     .env('GATEWAY_READ_INTERVAL_MS')
@@ -34,9 +36,9 @@ const RUN_OPTIONS = [
     .env('GATEWAY_UPLOAD_INTERVAL_MS')
     .argParser(createIntegerParser(50, 60_000))
     .default(DEFAULT_UPLOAD_INTERVAL_MS),
-  new Option('--log-level <level>', 'lowest level that is logged')
+  new Option('--log-level <level>', LOG_LEVELS.join(', '))
     .env('GATEWAY_LOG_LEVEL')
-    .choices(['debug', 'info', 'warn', 'error', 'silent'])
+    .argParser(createChoiceParser(LOG_LEVELS))
     .default('info'),
 ];
 
@@ -54,7 +56,7 @@ async function runGateway(options) {
   const logger = pino({ level: options.logLevel });
   const stopSignal = waitForStopSignal();
   const gateway = await startGateway({
-    driver: createDriver({ ...options, clock: systemClock }),
+    driver: createDriver(options),
     backendUrl,
     gatewayKey: process.env.GATEWAY_KEY,
     stateDirectory,

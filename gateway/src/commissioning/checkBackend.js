@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@komora/domain/time';
 import { createBackendConnection } from '../uplink/backendConnection.js';
-import { reportFailure, reportOk } from './checkResult.js';
+import { reportFailure, reportOk, reportWarning } from './checkResult.js';
 
 const MAX_CLOCK_ERROR_MS = 30 * SECOND_MS;
 
@@ -9,6 +9,15 @@ function checkGatewayClock(clockOffsetMs) {
   return Math.abs(clockOffsetMs) <= MAX_CLOCK_ERROR_MS
     ? reportOk('matches the backend')
     : reportFailure(`${errorSeconds} s away from the backend's time. Enable NTP.`);
+}
+
+function checkImportLimit({ id, gridImportLimitKW, maxPowerKW }) {
+  return gridImportLimitKW === null
+    ? reportWarning(
+        `Not set, so charging draws ${maxPowerKW} kW on top of the load and can trip the main ` +
+          `breaker. On the server: npm run admin -- sites update ${id} --grid-import-limit-kw <kW>`,
+      )
+    : reportOk(`${gridImportLimitKW} kW`);
 }
 
 /** Resolves to the check results, the key's site and the backend's time minus the gateway's. */
@@ -21,6 +30,7 @@ export async function checkBackend({ backendUrl, gatewayKey, clock }) {
     const results = [
       reachableResult,
       { name: 'key', ...reportOk(`site "${config.site.name}"`) },
+      { name: 'import limit', ...checkImportLimit(config.site) },
       { name: 'gateway clock', ...checkGatewayClock(clockOffsetMs) },
     ];
     return { results, site: config.site, clockOffsetMs };

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
 import { isModbusException } from '../drivers/DeviceError.js';
+import { hasPower } from '../drivers/target.js';
 import { ensureSavedSettings, restoreDeviceSettings } from './savedSettings.js';
-import { hasPower } from './targetSelection.js';
+import { createConflict, isConflictActive } from './settingsConflict.js';
 
 const CONFLICT_DRIFT_COUNT = 3;
 const CONFLICT_WINDOW_MS = 30 * MINUTE_MS;
@@ -17,7 +18,10 @@ export function createGuardedDevice({ driver, store, controlEnabled, clock, logg
   let unreachableSinceMs = null;
   let writeFailure = null;
   let driftTimesMs = [];
-  let hasConflict = false;
+
+  function hasConflict() {
+    return isConflictActive(store.getState().conflict, clock.now());
+  }
 
   async function verifyIdentity() {
     if (controlEnabled && !identity?.matchesFamily) {
@@ -54,7 +58,7 @@ export function createGuardedDevice({ driver, store, controlEnabled, clock, logg
   }
 
   function getControlState() {
-    if (hasConflict) {
+    if (hasConflict()) {
       return 'conflict';
     }
     return identity?.matchesFamily && store.getState().config ? 'enabled' : 'monitoringOnly';
@@ -76,7 +80,7 @@ export function createGuardedDevice({ driver, store, controlEnabled, clock, logg
     if (driftTimesMs.length >= CONFLICT_DRIFT_COUNT) {
       // A forced action must not stay in a device that the gateway no longer supervises.
       await releaseControl();
-      hasConflict = true;
+      store.updateState({ conflict: createConflict(store.getState().conflict, clock.now()) });
     }
   }
 
@@ -109,7 +113,7 @@ export function createGuardedDevice({ driver, store, controlEnabled, clock, logg
     try {
       await writeTarget(target, context);
       writeFailure = null;
-      return !hasConflict;
+      return !hasConflict();
     } catch (error) {
       recordWriteFailure(target, error);
     }
@@ -125,7 +129,7 @@ export function createGuardedDevice({ driver, store, controlEnabled, clock, logg
 
   function getFaults() {
     return {
-      hasConflict,
+      hasConflict: hasConflict(),
       isWrongFamily: identity?.matchesFamily === false,
       isRefusingWrites: (writeFailure?.count ?? 0) >= WRITE_FAILURE_ALARM_COUNT,
       isUnreachable:

@@ -9,7 +9,7 @@ const INCREASE_DELAY_MS = 5 * MINUTE_MS;
 // controlled by current draws more as the battery voltage rises.
 const USABLE_IMPORT_SHARE = 0.85;
 
-function getImportHeadroomKW({ site, telemetry }) {
+export function getImportHeadroomKW({ site, telemetry }) {
   if (site.gridImportLimitKW === null) {
     return Infinity;
   }

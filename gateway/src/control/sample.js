@@ -1,4 +1,5 @@
 import { toIsoString } from '@komora/domain/time';
+import { isHoldingReserve } from './deviceReserve.js';
 
 const READING_FIELDS = [
   'socPct',
@@ -16,7 +17,6 @@ const READING_FIELDS = [
   'chargeLimitKW',
   'dischargeLimitKW',
 ];
-const RESERVE_ORIGINS = ['backupReserve', 'outagePrecharge'];
 
 function toNullableIsoString(instantMs) {
   return instantMs === null ? null : toIsoString(instantMs);
@@ -27,10 +27,7 @@ function buildRunningAction({ selection, ownerSettings }) {
     return null;
   }
   const { request, violation, startedAtMs } = selection;
-  // A reserve that has been reached is being held, not suspended.
-  const isHoldingReserve =
-    RESERVE_ORIGINS.includes(request.origin) && violation?.code === 'SOC_AT_MAXIMUM';
-  const type = isHoldingReserve ? 'idle' : request.action;
+  const type = isHoldingReserve(selection) ? 'idle' : request.action;
   return {
     type,
     origin: request.origin,
@@ -38,7 +35,7 @@ function buildRunningAction({ selection, ownerSettings }) {
     startedAt: toIsoString(startedAtMs),
     endsAt: toNullableIsoString(request.endsAtMs),
     priorMode: request.origin === 'manual' ? ownerSettings.mode : null,
-    suspendedReason: isHoldingReserve ? null : (violation?.code ?? null),
+    suspendedReason: isHoldingReserve(selection) ? null : (violation?.code ?? null),
   };
 }
 

@@ -25,8 +25,15 @@ export async function openSiteController(options) {
     logger.error({ stateDirectory }, 'Both copies of the state are corrupt; starting in Manual');
     store.addToOutbox('alarms', [createAlarmEvent(STATE_RESET_ALARM, clock.now())]);
   }
-  // Repairs a damaged copy, and stops the start if `stateDirectory` is not writable.
-  await store.saveState();
+  if (!controlEnabled) {
+    store.updateState({ conflict: null });
+  }
+  if (!controlEnabled && initialState.savedSettings) {
+    logger.warn('The inverter settings were never restored; run and stop with control enabled');
+  }
+  // A new `stateDirectory` must be writable. With a loaded state, a forced action may still be
+  // running in the device, so a full or read-only disk must not prevent the start.
+  await (status === 'missing' ? store.saveState() : store.saveStateIfDue());
 
   /** Only the backend's time can show that a command cut short by a crash has not expired. */
   function findInterruptedCommand() {

@@ -1,5 +1,7 @@
 import { HOUR_MS } from '@komora/domain/time';
+import { hasPower } from '../drivers/target.js';
 import { selectActionRequest } from './actionRequest.js';
+import { isHoldingReserve, selectDeviceReserve } from './deviceReserve.js';
 import { getPowerViolation, updatePowerLimit } from './powerLimit.js';
 import { findSuspension } from './suspension.js';
 
@@ -8,10 +10,6 @@ import { findSuspension } from './suspension.js';
 const AUTONOMOUS_CODES = ['GRID_OFFLINE', 'GRID_UNKNOWN', 'GRID_UNSTABLE'];
 // Longer than any manual action or slot, so those never need a renewal.
 const DEVICE_LEASE_MS = 6 * HOUR_MS;
-
-export function hasPower(action) {
-  return action === 'charge' || action === 'discharge';
-}
 
 /** Returns the end that the device enforces if the gateway dies. A long action is renewed. */
 function getDeviceEndMs({ request, startedAtMs }, action, nowMs) {
@@ -60,6 +58,9 @@ export function selectTarget(snapshot, previousSelection = null) {
     socMin,
     socMax: action === 'charge' ? socMax : snapshot.telemetry.socMax,
     endsAtMs: getDeviceEndMs({ request, startedAtMs }, action, nowMs),
+    reserve: isHoldingReserve({ request, violation })
+      ? selectDeviceReserve(socMax, snapshot, previous)
+      : null,
   };
   return { request, startedAtMs, suspension, powerLimit, violation, target };
 }

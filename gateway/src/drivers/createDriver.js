@@ -22,6 +22,7 @@ export const DEFAULT_DEVICE_OPTIONS = {
   temperatureOffset: 1000,
   // Deye inverters lose writes that follow each other more closely.
   writeGapMs: 50,
+  readBackRetryDelayMs: 150,
 };
 
 /** Returns the driver that `deviceOptions.driver` names. docs/inverters.md has its interface. */

@@ -1,23 +1,8 @@
-import { ACTIONS } from '@komora/domain/commands';
 import { createWriteError } from './DeviceError.js';
 import { listChanges } from './registerWriter.js';
+import { assertValidTarget } from './target.js';
 
 const SAVED_SETTINGS_FORMAT_VERSION = 1;
-
-function isForcedFlow(action) {
-  return action === 'charge' || action === 'discharge';
-}
-
-function assertValidTarget(target) {
-  const { action, powerKW, socMin, socMax } = target;
-  const isValid =
-    (ACTIONS.includes(action) || action === 'selfConsumption') &&
-    (!isForcedFlow(action) || powerKW > 0) &&
-    [socMin, socMax].every(socPct => socPct > 0 && socPct <= 100);
-  if (!isValid) {
-    throw createWriteError(`target is invalid: ${JSON.stringify(target)}`);
-  }
-}
 
 /** Adds the write guards that all families share to the family-specific `device`. */
 export function createDeviceControl(device, driverName) {

@@ -4,7 +4,6 @@ import { getEnclosingBlock, readBlock } from './modbus/registerBlocks.js';
 
 // A device may acknowledge a write before its register shows the new value.
 const READ_BACK_ATTEMPT_COUNT = 4;
-const READ_BACK_RETRY_DELAY_MS = 150;
 
 /** Returns the `{address, value}` entries of `writes` that differ from `registers`. */
 export function listChanges(writes, registers) {
@@ -25,7 +24,9 @@ function groupConsecutiveWrites(writes) {
 }
 
 /** Returns the only write path to a device: it accepts `allowedAddresses` alone and reads back. */
-export function createRegisterWriter({ connection, unitId, allowedAddresses, writeGapMs }) {
+export function createRegisterWriter(options) {
+  const { connection, unitId, allowedAddresses, writeGapMs, readBackRetryDelayMs } = options;
+
   /** Resolves to the values of `allowedAddresses`, keyed by address. */
   async function readValues() {
     const block = { unitId, ...getEnclosingBlock(allowedAddresses) };
@@ -54,7 +55,7 @@ export function createRegisterWriter({ connection, unitId, allowedAddresses, wri
         `Register ${address} reads ${registers[address]} after ${value} was written`,
       );
     }
-    await delay(READ_BACK_RETRY_DELAY_MS);
+    await delay(readBackRetryDelayMs);
     await verifyWrites(writes, attemptNumber + 1);
   }
 

@@ -18,6 +18,7 @@ export const INITIAL_STATE = {
   config: null,
   savedSettings: null,
   areSavedSettingsLost: false,
+  conflict: null,
   acceptedCommand: null,
   lastCommandId: null,
   grid: INITIAL_GRID_STATE,

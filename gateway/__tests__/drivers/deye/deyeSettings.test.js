@@ -62,6 +62,31 @@ describe('the end time inside a Deye inverter', () => {
   });
 });
 
+describe('an export that a dead gateway left in a Deye inverter', () => {
+  async function startExport(t, startTime) {
+    const startMs = Date.parse(startTime);
+    const device = await startSimulatedDevice(t, { startMs, state: { socPct: 80 } });
+    await device.applyTarget(buildDriverTarget('discharge', { endsAtMs: startMs + HOUR_MS }));
+    return device;
+  }
+
+  for (const [days, startTime, expectedMask] of [
+    ['Thursday', '2026-01-15T19:00:00+02:00', 0b0001_0001],
+    ['Sunday and Monday', '2026-01-18T23:30:00+02:00', 0b1000_0011],
+  ]) {
+    it(`is enabled on ${days} only when it starts at ${startTime}`, async t => {
+      const { simulator } = await startExport(t, startTime);
+      assert.equal(simulator.getRegister(146), expectedMask);
+    });
+  }
+
+  it('leaves a full battery at the same time on the next day', async t => {
+    const { clock, simulator } = await startExport(t, '2026-01-15T19:00:00+02:00');
+    clock.advance(25 * HOUR_MS);
+    assert.equal(simulator.getState().socPct, 100);
+  });
+});
+
 describe('the SOC limits inside a Deye inverter', () => {
   for (const [action, socPct, expectedSocPct] of [
     ['charge', 88, 90],

@@ -106,6 +106,10 @@ describe('Deye status', () => {
     assertFields(reading, { chargeLimitKW: null, dischargeLimitKW: null });
   });
 
+  it('nulls a load of 0xFFFF', async t => {
+    assertFields(await readWithOverrides(t, { 653: 0xffff }), { loadPowerKW: null });
+  });
+
   it('nulls an SOH of 0xFFFF', async t => {
     assertFields(await readWithOverrides(t, { 224: 0xffff }), { sohPct: null });
   });
@@ -147,6 +151,11 @@ describe('Deye alarms', () => {
       assert.deepEqual(alarms, [{ source, code, severity, params: { deviceCode } }]);
     });
   }
+
+  it('does not read the 0xFFFF of a sleeping device as faults', async t => {
+    const overrides = { ...fillRegisters(553, 6, 0xffff), ...fillRegisters(220, 2, 0xffff) };
+    assertFields(await readWithOverrides(t, overrides), { alarms: [] });
+  });
 
   it('ignores F13 and F35, which every outage raises', async t => {
     assertFields(await readWithOverrides(t, { 555: 1 << 12, 557: 1 << 2 }), { alarms: [] });

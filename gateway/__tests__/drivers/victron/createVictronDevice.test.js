@@ -84,6 +84,13 @@ describe('Victron control', () => {
     assert.equal(device.getPowerKW(), -0.4);
   });
 
+  it('stores the surplus of AC-coupled solar power during idle instead of exporting it', async t => {
+    const device = await startVictron(t);
+    device.overrideRegisters({ 811: 2500 });
+    await device.applyTarget(buildDriverTarget('idle'));
+    assert.equal(device.getPowerKW(), 2.5 - LOAD_KW);
+  });
+
   it("returns to the owner's ESS mode for self-consumption", async t => {
     const { applyTarget, simulator } = await startVictron(t);
     simulator.setRegister(2902, 2);

@@ -14,7 +14,7 @@ const READS_PER_PACK_COUNT_REFRESH = 30;
 
 /** Returns the family-specific half of a Deye driver for the register map `map`. */
 export function createDeyeDevice(map, options) {
-  const { connection, unitId = DEFAULT_UNIT_ID, temperatureOffset, writeGapMs } = options;
+  const { connection, unitId = DEFAULT_UNIT_ID, temperatureOffset } = options;
   const readValues = (address, count) => connection.readRegisters({ unitId, address, count });
   let identity = null;
   let packCount = 0;
@@ -116,6 +116,6 @@ export function createDeyeDevice(map, options) {
     listConfigurationErrors,
     planTarget: createDeyePlanner({ map, readDeviceTimeMs, readDeviceLimits }),
     splitIntoStages: writes => splitIntoSafeStages(writes, map),
-    settingsWriter: createRegisterWriter({ connection, unitId, allowedAddresses, writeGapMs }),
+    settingsWriter: createRegisterWriter({ ...options, unitId, allowedAddresses }),
   };
 }

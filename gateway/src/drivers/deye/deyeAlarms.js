@@ -1,4 +1,4 @@
-import { formatHex, listSetBits } from '../modbus/decoding.js';
+import { decodeUnsigned, formatHex, listSetBits } from '../modbus/decoding.js';
 import { listAddresses } from '../modbus/registerBlocks.js';
 import { createAlarm } from '../readings.js';
 
@@ -33,8 +33,11 @@ const CODE_BY_DEVICE_CODE = {
   F64: 'PCS_OVER_TEMPERATURE',
 };
 
-function listDeviceCodes(registers, { prefix, address, count }) {
-  const words = listAddresses(address, count).map(wordAddress => registers[wordAddress]);
+function decodeWords(registers, firstAddress, count) {
+  return listAddresses(firstAddress, count).map(address => decodeUnsigned(registers[address]));
+}
+
+function listDeviceCodes(prefix, words) {
   return listSetBits(words).map(bitIndex => prefix + String(bitIndex + 1).padStart(2, '0'));
 }
 
@@ -47,31 +50,30 @@ function createInverterAlarm(deviceCode) {
 }
 
 function decodeInverterAlarms(registers, addresses) {
-  if (registers[addresses.faults] === undefined) {
+  const faultWords = decodeWords(registers, addresses.faults, 4);
+  const warningWords = decodeWords(registers, addresses.warnings, 2);
+  if (faultWords.every(word => word === null)) {
     return null;
   }
-  return [
-    ...listDeviceCodes(registers, { prefix: 'F', address: addresses.faults, count: 4 }),
-    ...listDeviceCodes(registers, { prefix: 'W', address: addresses.warnings, count: 2 }),
-  ]
+  return [...listDeviceCodes('F', faultWords), ...listDeviceCodes('W', warningWords)]
     .filter(deviceCode => !IGNORED_DEVICE_CODES.includes(deviceCode))
     .map(createInverterAlarm);
 }
 
 // The bit meanings of both BMS words are unpublished, so the alarm carries the whole word.
 function decodeBmsAlarms(registers, addresses) {
-  const alarmWord = registers[addresses.bmsAlarm];
-  const faultWord = registers[addresses.bmsFault];
-  if (faultWord === undefined) {
+  const alarmWord = decodeUnsigned(registers[addresses.bmsAlarm]);
+  const faultWord = decodeUnsigned(registers[addresses.bmsFault]);
+  if (faultWord === null && alarmWord === null) {
     return null;
   }
   return [
-    ...(faultWord === 0 ? [] : [createAlarm('BMS_FAULT', 'critical', formatHex(faultWord))]),
-    ...(alarmWord === 0 ? [] : [createAlarm('BMS_ALARM', 'warning', formatHex(alarmWord))]),
+    ...(faultWord ? [createAlarm('BMS_FAULT', 'critical', formatHex(faultWord))] : []),
+    ...(alarmWord ? [createAlarm('BMS_ALARM', 'warning', formatHex(alarmWord))] : []),
   ];
 }
 
-/** Returns the active alarms per register block; null for a block that was not read. */
+/** Returns the active alarms per register block; null for one that is unread or holds 0xFFFF. */
 export function decodeDeyeAlarms(registers, addresses) {
   return {
     inverter: decodeInverterAlarms(registers, addresses),

@@ -4,6 +4,13 @@ import { selectActionWindow } from './timeOfUseTable.js';
 // Sixteen full LFP cells. Assuming this voltage never gives more than the requested power.
 const MAX_BATTERY_VOLTAGE_V = 58.4;
 
+/** A Deye stops charging at the slot SOC by itself, so a reserve is a charge without an end. */
+function convertReserveToCharge({ reserve, ...target }) {
+  return reserve
+    ? { ...target, action: 'charge', powerKW: reserve.powerKW, socMax: reserve.socPct }
+    : target;
+}
+
 /**
  * Returns `planTarget`. It remembers the values that it derives from the clock and the voltage, so
  * that an unchanged target gives unchanged settings.
@@ -31,7 +38,8 @@ export function createDeyePlanner({ map, readDeviceTimeMs, readDeviceLimits }) {
     }
   }
 
-  return async function planTarget(target, context) {
+  return async function planTarget(requestedTarget, context) {
+    const target = convertReserveToCharge(requestedTarget);
     const { reading, site, savedSettings, currentSettings, nowMs } = context;
     // The inverter may clamp a value outside these limits, which would fail the read-back.
     const { ratedPowerKW, maxChargeCurrentA, lowSocPct } = await readDeviceLimits();

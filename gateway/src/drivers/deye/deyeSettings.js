@@ -1,9 +1,8 @@
 import { listAddresses } from '../modbus/registerBlocks.js';
-import { layOutSlots, SLOT_COUNT } from './timeOfUseTable.js';
+import { encodeWindowDays, EVERY_DAY_MASK, layOutSlots, SLOT_COUNT } from './timeOfUseTable.js';
 
 const EXPORT_FIRST_MODE = 0;
 const ZERO_EXPORT_TO_LOAD_MODE = 1;
-const TIME_OF_USE_EVERY_DAY = 0x00ff;
 const GRID_CHARGE_FLAG = 1 << 0;
 const HIGH_BYTE_MASK = 0xff00;
 // A slot SOC above the battery's blocks discharge only while the grid is on. A discharge limit of
@@ -57,9 +56,13 @@ function planSlots(target, { map, window, currentSettings, maxPowerKW, lowSocPct
   }).flat();
 }
 
-function planModeSettings(target, { map, savedRegisters, chargeCurrentA, isExporting }) {
+function planModeSettings(target, { map, window, savedRegisters, chargeCurrentA, isExporting }) {
   const { gridChargeCurrent, gridChargeEnable, workMode, solarExportEnable } = map.settings;
-  const values = { [map.settings.timeOfUseEnable]: TIME_OF_USE_EVERY_DAY };
+  // With a dead gateway, a daily discharge would keep the battery empty. On days without the table
+  // the inverter does not discharge on grid, and recharges if its owner has enabled that.
+  const dayMask =
+    target.action === 'discharge' && window ? encodeWindowDays(window) : EVERY_DAY_MASK;
+  const values = { [map.settings.timeOfUseEnable]: dayMask };
   for (const address of [gridChargeCurrent, gridChargeEnable, workMode, solarExportEnable]) {
     values[address] = savedRegisters[address];
   }

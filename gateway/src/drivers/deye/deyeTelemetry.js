@@ -62,6 +62,11 @@ function decodeGridState(registers, { telemetry: addresses, isGridRelayClosed })
   return isGridRelayClosed(relayValue) || hasUsableVoltage;
 }
 
+// 0xFFFF is the value of a sleeping device. As −1 W it would free the whole import limit.
+function decodeLoadPowerKW(raw, scaleFactor) {
+  return decodeUnsigned(raw) === null ? null : decodeScaled(raw, 1000, scaleFactor);
+}
+
 // The generator port can also feed a smart load or take a microinverter.
 function isGeneratorActive(registers, addresses, scaleFactor) {
   const powerW = decodeScaled(registers[addresses.generatorPower], 1, scaleFactor) ?? 0;
@@ -92,7 +97,7 @@ export function decodeDeyeTelemetry(registers, map, { temperatureOffset, rawCell
     inverterTempC: decodeTemperature(getRaw('heatSinkTemp'), { range: VALID_RANGES.inverterTempC }),
     gridOnline: decodeGridState(registers, map),
     generatorActive: isGeneratorActive(registers, addresses, scaleFactor),
-    loadPowerKW: decodeScaled(getRaw('loadPower'), 1000, scaleFactor),
+    loadPowerKW: decodeLoadPowerKW(getRaw('loadPower'), scaleFactor),
     cutoffSocPct: keepInRange(decodeUnsigned(getRaw('shutdownSoc')), VALID_RANGES.nonZeroPct),
     sohPct: keepInRange(decodeUnsigned(getRaw('soh')), VALID_RANGES.nonZeroPct),
     chargeLimitKW: toLimitKW(decodeUnsigned(getRaw('bmsChargeLimit')), bmsVoltageV),

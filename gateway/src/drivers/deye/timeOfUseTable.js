@@ -1,7 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@komora/domain/time';
 
 export const SLOT_COUNT = 6;
+/** Bit 0 enables the table, and bits 1 to 7 select Monday to Sunday. */
+export const EVERY_DAY_MASK = 0x00ff;
 
+const TABLE_ENABLED_FLAG = 1 << 0;
 const SLOT_STEP_MS = 5 * MINUTE_MS;
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 // Covers the one-second resolution of the device clock and the latency of reading it.
@@ -27,6 +30,12 @@ export function selectActionWindow({ deviceNowMs, remainingMs, previousWindow })
   const startMs = Math.floor(deviceNowMs / SLOT_STEP_MS) * SLOT_STEP_MS;
   const endMs = Math.ceil(deadlineMs / SLOT_STEP_MS) * SLOT_STEP_MS;
   return { startMs, endMs: Math.min(endMs, startMs + DAY_MS - SLOT_STEP_MS), deadlineMs };
+}
+
+/** Returns the mask that enables the table only on the one or two weekdays of a window. */
+export function encodeWindowDays({ startMs, endMs }) {
+  const getWeekdayFlag = deviceTimeMs => 1 << (new Date(deviceTimeMs).getUTCDay() || 7);
+  return TABLE_ENABLED_FLAG | getWeekdayFlag(startMs) | getWeekdayFlag(endMs);
 }
 
 function getMinuteOfDay(deviceTimeMs) {

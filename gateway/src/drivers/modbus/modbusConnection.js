@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import ModbusClient from 'modbus-serial';
+import { createMutex } from '../../mutex.js';
 import { DeviceError } from '../DeviceError.js';
 import { TRANSPORTS } from './transports.js';
 
@@ -17,15 +18,9 @@ export function createModbusConnection(options) {
   const { transport, host, port, serialPath, timeoutMs } = options;
   const { hasTransactionIds, openClient, closeClient } = TRANSPORTS[transport];
   const endpoint = transport === 'serial' ? serialPath : `${host}:${port}`;
+  const runExclusive = createMutex();
   let client = null;
   let reopenAtMs = 0;
-  let queue = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = queue.then(task);
-    queue = result.catch(() => {});
-    return result;
-  }
 
   async function discardClient() {
     if (client) {
@@ -68,7 +63,7 @@ export function createModbusConnection(options) {
 
   /** Resolves to the values of `count` holding registers from `address` (function 3). */
   function readRegisters({ unitId, address, count }) {
-    return enqueueTask(() =>
+    return runExclusive(() =>
       sendRequest({
         description: `Reading ${count} registers from ${address}`,
         exceptionCode: 'DEVICE_UNREACHABLE',
@@ -80,7 +75,7 @@ export function createModbusConnection(options) {
 
   /** Writes `values` from `address` with function 16, the only write function that Deye accepts. */
   function writeRegisters({ unitId, address, values }) {
-    return enqueueTask(() =>
+    return runExclusive(() =>
       sendRequest({
         description: `Writing [${values}] to register ${address}`,
         exceptionCode: 'DEVICE_WRITE_FAILED',
@@ -90,5 +85,5 @@ export function createModbusConnection(options) {
     );
   }
 
-  return { readRegisters, writeRegisters, close: () => enqueueTask(discardClient) };
+  return { readRegisters, writeRegisters, close: () => runExclusive(discardClient) };
 }

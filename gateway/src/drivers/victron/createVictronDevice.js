@@ -8,7 +8,11 @@ import {
   SYSTEM_UNIT_ID,
   VEBUS_REGISTERS as VEBUS,
 } from './victronRegisters.js';
-import { planVictronSetpoints, planVictronSettings } from './victronSettings.js';
+import {
+  needsExternalControl,
+  planVictronSetpoints,
+  planVictronSettings,
+} from './victronSettings.js';
 import { decodeVictronTelemetry } from './victronTelemetry.js';
 
 const CERBO_VEBUS_UNIT_ID = 227;
@@ -79,14 +83,14 @@ export function createVictronDevice(options) {
 
   async function planTarget(target, { site, savedSettings }) {
     const settings = planVictronSettings(target, savedSettings.registers);
-    if (target.action === 'selfConsumption') {
+    if (!needsExternalControl(target)) {
       return { settings };
     }
     return { settings, setpoints: planVictronSetpoints(target, site, await readPowerRegisters()) };
   }
 
   const createWriter = (unitId, allowedAddresses) =>
-    createRegisterWriter({ connection, unitId, allowedAddresses, writeGapMs: 0 });
+    createRegisterWriter({ ...options, unitId, allowedAddresses, writeGapMs: 0 });
   return {
     identifyDevice,
     readTelemetry,

@@ -5,31 +5,38 @@ import { sumRegisters } from './victronTelemetry.js';
 const DEFAULT_ESS_MODE = 1;
 const EXTERNAL_CONTROL_MODE = 3;
 const MAX_SETPOINT_W = 32767;
+const SIGN_BY_ACTION = { charge: 1, idle: 0, discharge: -1 };
 
-/**
- * Returns the persistent settings for `target`. Forced actions use external control, the only ESS
- * mode in which the inverter stops by itself when the setpoint is no longer refreshed.
- */
-export function planVictronSettings({ action, socMin }, savedRegisters) {
+/** External control is the only ESS mode that stops when the setpoint is no longer refreshed. */
+export function needsExternalControl({ action, reserve }) {
+  return action !== 'selfConsumption' && !reserve;
+}
+
+/** Returns the persistent settings for `target`. ESS recharges to its minimum SOC by itself. */
+export function planVictronSettings(target, savedRegisters) {
   const savedMode = savedRegisters[SYSTEM.essMode];
   const automaticMode = savedMode === EXTERNAL_CONTROL_MODE ? DEFAULT_ESS_MODE : savedMode;
+  const minimumSocPct = target.reserve?.socPct ?? target.socMin;
   return [
-    { address: SYSTEM.minimumSoc, value: Math.round(socMin * 10) },
+    { address: SYSTEM.minimumSoc, value: Math.round(minimumSocPct * 10) },
     {
       address: SYSTEM.essMode,
-      value: action === 'selfConsumption' ? automaticMode : EXTERNAL_CONTROL_MODE,
+      value: needsExternalControl(target) ? EXTERNAL_CONTROL_MODE : automaticMode,
     },
   ];
 }
 
+/** Returns the power from the AC side into the battery; negative while discharging. */
 function getConversionPowerW({ action, powerKW }, site, registers) {
-  const requestedPowerW = Math.min(powerKW, site.maxPowerKW) * 1000;
-  if (action !== 'discharge') {
-    return action === 'charge' ? requestedPowerW : 0;
+  const maxPowerW = site.maxPowerKW * 1000;
+  const requestedPowerW = SIGN_BY_ACTION[action] * Math.min((powerKW ?? 0) * 1000, maxPowerW);
+  if (action === 'discharge' && site.exportAllowed) {
+    return requestedPowerW;
   }
-  const netLoadW =
-    sumRegisters(registers, SYSTEM.loadPower, 3) - sumRegisters(registers, SYSTEM.acSolarPower, 6);
-  return -Math.min(requestedPowerW, site.exportAllowed ? Infinity : Math.max(0, netLoadW));
+  // Any lower power would send the battery's energy or AC-coupled solar power to the grid.
+  const surplusW =
+    sumRegisters(registers, SYSTEM.acSolarPower, 6) - sumRegisters(registers, SYSTEM.loadPower, 3);
+  return Math.max(requestedPowerW, Math.min(surplusW, maxPowerW));
 }
 
 /** Returns the volatile setpoint of each phase: what the inverter draws at its AC input. */
