@@ -38,6 +38,7 @@ const PCS_MESSAGES = {
   PCS_PARALLEL_FAULT: 'Parallel operation has failed',
   PCS_SHUTDOWN: 'The inverter was stopped by a switch',
   BMS_LIMIT_EXCEEDED: 'Inverter power exceeds the BMS limit',
+  CHARGE_STALLED: 'No power flows during a forced charge',
   SETTINGS_CONFLICT: 'Another controller keeps changing the inverter settings',
   INVERTER_UNREACHABLE: 'The inverter does not answer the gateway',
   INVERTER_WRITE_FAILED: 'The inverter does not accept writes',
