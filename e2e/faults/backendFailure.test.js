@@ -4,8 +4,9 @@ import { waitUntil } from '@komora/backend/__tests__/support/concurrency.js';
 import { withServerClient } from '@komora/backend/__tests__/support/testDatabase.js';
 import { startChargingStack, startFaultStack } from './support/faultStack.js';
 import { CHARGE_COMMAND, STOP_COMMAND } from './support/ownerClient.js';
+import { backend, context, database } from './support/sharedBackend.js';
 
-function cutDatabaseConnections({ database }) {
+function cutDatabaseConnections() {
   return withServerClient(async client => {
     await client.query(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);
     await client.query(
@@ -15,7 +16,7 @@ function cutDatabaseConnections({ database }) {
   });
 }
 
-function allowDatabaseConnections({ database }) {
+function allowDatabaseConnections() {
   return withServerClient(client =>
     client.query(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS true`),
   );
@@ -23,8 +24,8 @@ function allowDatabaseConnections({ database }) {
 
 const FAULTS = {
   'a killed backend': {
-    startFault: ({ backend }) => backend.kill(),
-    endFault: ({ backend }) => backend.restart(),
+    startFault: () => backend.kill(),
+    endFault: () => backend.restart(),
   },
   'cut database connections': {
     startFault: cutDatabaseConnections,
@@ -36,9 +37,10 @@ const FAULTS = {
   },
 };
 
-async function listStoredSamples({ context }) {
+async function listStoredSamples({ site }) {
   const { rows } = await context.pool.query(
-    'SELECT ts, soc_pct AS "socPct" FROM telemetry_samples',
+    'SELECT ts, soc_pct AS "socPct" FROM telemetry_samples WHERE site_id = $1',
+    [site.id],
   );
   return rows;
 }
@@ -129,4 +131,9 @@ describe('an uplink that delays or loses replies', () => {
     await waitUntil(() => uplink.listAcknowledged('alarms').length > 0);
     assert.equal((await app.waitForAlarms('BMS_FAULT')).length, 1);
   });
+});
+
+it('the gateway refuses a backend whose certificate it does not trust', async t => {
+  const { uplink } = await startFaultStack(t);
+  assert.equal(await uplink.replaceCertificate(), false);
 });

@@ -5,6 +5,7 @@ import { bumpGatewayConfig } from '@komora/backend/src/repositories/gatewayConfi
 import { MINUTE_MS } from '@komora/domain/time';
 import { startChargingStack, startFaultStack } from './support/faultStack.js';
 import { CHARGE_COMMAND } from './support/ownerClient.js';
+import { context } from './support/sharedBackend.js';
 
 /** Kills the gateway after its first register write and before the reply to that write. */
 async function killDuringCommand({ app, gateway, simulator }, lifetimeMs) {
@@ -52,7 +53,7 @@ describe('during a manual charge', () => {
 });
 
 /** Inserts the slot directly, because the API accepts only slots that start in the future. */
-async function startChargeSlot({ app, context, site }) {
+async function startChargeSlot({ app, site }) {
   await app.runCommand({ type: 'setMode', mode: 'arbitrage' });
   await context.pool.query(
     `INSERT INTO slots (site_id, starts_at, ends_at, action, power_kw, origin)
@@ -63,42 +64,60 @@ async function startChargeSlot({ app, context, site }) {
   return app.waitForTelemetry(({ powerKW }) => powerKW > 0);
 }
 
-async function findFinishedSlot({ pool }) {
-  const { rows } = await pool.query(
-    "SELECT status, result_code AS reason FROM slots WHERE status NOT IN ('planned', 'running')",
+async function findFinishedSlot({ site }) {
+  const { rows } = await context.pool.query(
+    `SELECT status, result_code AS reason FROM slots
+     WHERE site_id = $1 AND status NOT IN ('planned', 'running')`,
+    [site.id],
   );
   return rows[0];
 }
 
-it('a gateway killed in the middle of a slot, without internet', async t => {
-  const stack = await startFaultStack(t, { driver: 'victron-gx' });
-  const { context, gateway, simulator, uplink, getDirection } = stack;
-  await startChargeSlot(stack);
-  uplink.setLinkState('cut');
-  await gateway.kill();
-  await gateway.restart();
+describe('a gateway killed in the middle of a slot, without internet', () => {
+  async function killDuringSlot(t) {
+    const stack = await startFaultStack(t, { driver: 'victron-gx' });
+    await startChargeSlot(stack);
+    stack.uplink.setLinkState('cut');
+    await stack.gateway.kill();
+    return stack;
+  }
 
-  await t.test('continues the slot after a restart', () => {
-    assert.equal(getDirection(), 'charge');
+  function reconnectAndWaitForResult(stack) {
+    stack.uplink.setLinkState('open');
+    return waitUntil(() => findFinishedSlot(stack));
+  }
+
+  it('and restarted within the slot', async t => {
+    const stack = await killDuringSlot(t);
+    await stack.gateway.restart();
+
+    await t.test('continues the slot', () => {
+      assert.equal(stack.getDirection(), 'charge');
+    });
+
+    await t.test('still stops at the temperature limit', async () => {
+      stack.simulator.setState({ tempC: 47 });
+      assert.ok(await waitUntil(() => stack.getDirection() === 'idle'));
+    });
+
+    await t.test('reports the overheating after reconnection', async () => {
+      const slot = await reconnectAndWaitForResult(stack);
+      assert.deepEqual(slot, { status: 'failed', reason: 'TEMPERATURE_TOO_HIGH' });
+    });
   });
 
-  await t.test('still stops at the temperature limit', async () => {
-    simulator.setState({ tempC: 47 });
-    assert.ok(await waitUntil(() => getDirection() === 'idle'));
-  });
+  it('and restarted after the slot', async t => {
+    const stack = await killDuringSlot(t);
+    stack.setGatewayClockOffset(16 * MINUTE_MS);
+    await stack.gateway.restart();
 
-  await gateway.kill();
-  simulator.setState({ tempC: 22 });
-  stack.setGatewayClockOffset(16 * MINUTE_MS);
-  await gateway.restart();
+    await t.test('does not resume the slot', () => {
+      assert.equal(stack.getDirection(), 'idle');
+    });
 
-  await t.test('does not resume the slot after its end', () => {
-    assert.equal(getDirection(), 'idle');
-  });
-
-  await t.test('reports the interruption after reconnection', async () => {
-    uplink.setLinkState('open');
-    const slot = await waitUntil(() => findFinishedSlot(context));
-    assert.deepEqual(slot, { status: 'failed', reason: 'GATEWAY_OFFLINE' });
+    await t.test('reports the interruption after reconnection', async () => {
+      const slot = await reconnectAndWaitForResult(stack);
+      assert.deepEqual(slot, { status: 'failed', reason: 'GATEWAY_OFFLINE' });
+    });
   });
 });

@@ -1,30 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { startProcess } from '@komora/backend/__tests__/support/backendProcess.js';
 import { createTestSite } from '@komora/backend/__tests__/support/builders.js';
-import { getScriptPath } from '@komora/backend/__tests__/support/runScript.js';
-import { createTestDatabase } from '@komora/backend/__tests__/support/testDatabase.js';
-import { readApiConfig } from '@komora/backend/src/config/env.js';
-import { closeContext, createContext } from '@komora/backend/src/context.js';
 import { startSimulator } from '@komora/dev/simulator/startSimulator.js';
 import { createCleanupStack } from '@komora/dev/stack/createCleanupStack.js';
 import { getPowerDirection } from '@komora/domain/telemetry';
 import { createStateDirectory } from '@komora/gateway/__tests__/support/stateDirectory.js';
 import { CHARGE_COMMAND, createOwnerClient } from './ownerClient.js';
+import { startRestartableProcess } from './restartableProcess.js';
+import { backend, context } from './sharedBackend.js';
 import { startUplinkProxy } from './uplinkProxy.js';
 
 const GATEWAY_SCRIPT_PATH = path.join(import.meta.dirname, 'gatewayProcess.js');
-
-async function startRestartableProcess(scriptPath, env) {
-  let child = await startProcess(scriptPath, env);
-  return {
-    getUrl: () => child.url,
-    kill: (signal = 'SIGKILL') => child.stop(signal),
-    async restart() {
-      child = await startProcess(scriptPath, env);
-    },
-  };
-}
 
 function buildGatewayEnvironment({ driver, transport, host, port }) {
   return {
@@ -41,28 +27,14 @@ function buildGatewayEnvironment({ driver, transport, host, port }) {
 }
 
 /**
- * Starts the API and a gateway as child processes, with a database of their own. The simulator
- * and the uplink between them run in the test process. Resolves after the first sample.
+ * Creates a site and starts its gateway as a child process. The simulator and the uplink to the API
+ * process run in the test process. Resolves after the first sample.
  */
 export async function startFaultStack(testContext, { driver } = {}) {
   const cleanups = createCleanupStack();
   testContext.after(cleanups.run);
 
-  const database = await createTestDatabase();
-  cleanups.add(database.drop);
-  const backendEnvironment = {
-    DATABASE_URL: database.url,
-    ACCESS_TOKEN_SECRET: 'fault-test-secret-of-32-characters',
-    PORT: '0',
-    REQUESTS_PER_MINUTE: '1000000',
-  };
-  const config = readApiConfig({ ...backendEnvironment, LOG_LEVEL: 'silent' });
-  const context = createContext({ config });
-  cleanups.add(() => closeContext(context));
   const { site, owner, gateway: gatewayKey } = await createTestSite(context);
-
-  const backend = await startRestartableProcess(getScriptPath('server.js'), backendEnvironment);
-  cleanups.add(backend.kill);
   const uplink = await startUplinkProxy(backend.getUrl);
   cleanups.add(uplink.close);
   const simulator = await startSimulator({ driver, state: { fixedLoadKW: 1 } });
@@ -72,11 +44,14 @@ export async function startFaultStack(testContext, { driver } = {}) {
   const clockOffsetPath = path.join(stateDirectory, 'clock-offset');
   const setGatewayClockOffset = offsetMs => writeFileSync(clockOffsetPath, String(offsetMs));
   setGatewayClockOffset(0);
+  const certificatePath = path.join(stateDirectory, 'uplink.pem');
+  writeFileSync(certificatePath, uplink.certificate);
   const gateway = await startRestartableProcess(GATEWAY_SCRIPT_PATH, {
     ...buildGatewayEnvironment(simulator.deviceOptions),
     GATEWAY_BACKEND_URL: uplink.url,
     GATEWAY_KEY: gatewayKey.getToken(),
     GATEWAY_STATE_DIRECTORY: stateDirectory,
+    NODE_EXTRA_CA_CERTS: certificatePath,
     CLOCK_OFFSET_FILE: clockOffsetPath,
   });
   cleanups.add(gateway.kill);
@@ -85,9 +60,6 @@ export async function startFaultStack(testContext, { driver } = {}) {
   await app.waitForTelemetry();
   return {
     app,
-    backend,
-    context,
-    database,
     gateway,
     simulator,
     site,

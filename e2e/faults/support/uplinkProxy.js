@@ -1,10 +1,25 @@
 import { EventEmitter, once } from 'node:events';
-import { createServer, request as createRequest } from 'node:http';
+import { request as createRequest } from 'node:http';
+import { createServer } from 'node:https';
 import { text as readText } from 'node:stream/consumers';
+import selfsigned from 'selfsigned';
+
+const HOST = '127.0.0.1';
+const IP_ADDRESS_NAME_TYPE = 7;
+
+async function createTlsIdentity() {
+  const altNames = [{ type: IP_ADDRESS_NAME_TYPE, ip: HOST }];
+  const { cert, private: key } = await selfsigned.generate([{ name: 'commonName', value: HOST }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames }],
+  });
+  return { cert, key };
+}
 
 /**
- * Forwards the gateway's requests to `getBackendUrl()`. The link is 'open', 'cut' (connections are
- * reset), 'stalled' (replies wait) or 'losingReplies' (requests arrive, replies do not).
+ * Terminates TLS and forwards requests to `getBackendUrl()`. The link is 'open', 'cut' (connections
+ * are reset), 'stalled' (replies wait) or 'losingReplies' (requests arrive, replies do not).
  */
 export async function startUplinkProxy(getBackendUrl) {
   const events = new EventEmitter();
@@ -30,15 +45,17 @@ export async function startUplinkProxy(getBackendUrl) {
     return response.writeHead(reply.statusCode).end(replyBody);
   }
 
-  const server = createServer((request, response) =>
+  const identity = await createTlsIdentity();
+  const server = createServer(identity, (request, response) =>
     linkState === 'cut'
       ? response.destroy()
       : forwardRequest(request, response).catch(() => response.destroy()),
   );
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, HOST), 'listening');
 
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `https://${HOST}:${server.address().port}`,
+    certificate: identity.cert,
     listAcknowledged: field => acknowledgedUploads.flatMap(upload => upload[field] ?? []),
     findCommandResult: ({ id }) => acknowledgedUploads.find(({ path }) => path.includes(id)),
     setLinkState(state) {
@@ -47,6 +64,15 @@ export async function startUplinkProxy(getBackendUrl) {
       if (state === 'cut') {
         server.closeAllConnections();
       }
+    },
+    /** Presents another certificate. Resolves to whether the next handshake succeeds. */
+    async replaceCertificate() {
+      server.setSecureContext(await createTlsIdentity());
+      server.closeAllConnections();
+      return Promise.race([
+        once(server, 'secureConnection').then(() => true),
+        once(server, 'tlsClientError').then(() => false),
+      ]);
     },
     close: () => server.close().closeAllConnections(),
   };
