@@ -108,6 +108,11 @@ describe('runChecks', () => {
       expected: /^control: Battery control \(register 111\) is 0.*$/,
     },
     {
+      problem: 'an inverter that cannot charge',
+      overrides: { 108: 0 },
+      expected: /^control: Maximum charge current \(register 108\) is 0 A\.$/,
+    },
+    {
       problem: 'a site that is more powerful than its inverter',
       options: { state: { maxPowerKW: 3.6 } },
       expected: /^control: The site's maxPowerKW 5 exceeds the rated 3.6 kW\.$/,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { MINUTE_MS } from '@komora/domain/time';
 import { assertFields } from '../support/assertFields.js';
 import { buildSlot, CHARGE_COMMAND, DISCHARGE_COMMAND } from '../support/controlBuilders.js';
 import { startControlledSite } from '../support/controlledSite.js';
@@ -181,5 +182,32 @@ describe('a SOC that is stuck during a forced discharge', () => {
 
   it('stops the discharge', async t => {
     assert.equal((await runStuckDischarge(t)).getDirection(), 'idle');
+  });
+});
+
+// https://github.com/evcc-io/evcc/issues/32191
+describe('CHARGE_STALLED', () => {
+  const BATTERY_POWER_ADDRESS = 590;
+
+  async function listAlarmsAfterCharge(t, { socPct, overrides }) {
+    const site = await startControlledSite(t, { battery: { socPct, capacityKWh: 100 } });
+    await site.sendCommand(CHARGE_COMMAND);
+    site.simulator.setRegisterFaults({ overrides });
+    await site.runMinutes(10, 5 * MINUTE_MS);
+    return site.listAlarmCodes();
+  }
+
+  it('is raised when an accepted charge has no power for ten minutes', async t => {
+    const options = { socPct: 50, overrides: { [BATTERY_POWER_ADDRESS]: 0 } };
+    assert.deepEqual(await listAlarmsAfterCharge(t, options), ['CHARGE_STALLED']);
+  });
+
+  it('is not raised while power flows', async t => {
+    assert.deepEqual(await listAlarmsAfterCharge(t, { socPct: 50, overrides: {} }), []);
+  });
+
+  it('is not raised just below the target SOC', async t => {
+    const options = { socPct: 88, overrides: { [BATTERY_POWER_ADDRESS]: 0 } };
+    assert.deepEqual(await listAlarmsAfterCharge(t, options), []);
   });
 });

@@ -27,6 +27,7 @@ const CASES = [
 for (const driver of DRIVER_NAMES) {
   const startDevice = (t, options) => startSimulatedDevice(t, { driver, ...options });
 
+  // https://github.com/evcc-io/evcc/pull/26778
   describe(`${driver} transitions`, () => {
     for (const first of CASES) {
       for (const second of CASES) {
@@ -52,6 +53,7 @@ for (const driver of DRIVER_NAMES) {
         assert.equal(simulator.getState().socPct, 10);
       });
 
+      // https://github.com/psylsph/home-energy-manager/issues/72
       it('restores every setting', async t => {
         const device = await startDevice(t);
         const expectedSettings = await device.driver.readSettings();
@@ -70,6 +72,7 @@ for (const driver of DRIVER_NAMES) {
         assert.deepEqual(unsavedWrites, []);
       });
 
+      // https://github.com/springfall2008/batpred/issues/2328
       it('makes no persistent write while the target is unchanged', async t => {
         const { applyTarget, simulator, clock } = await startDevice(t);
         await applyTarget(target);

@@ -1,3 +1,4 @@
+import { getPowerDirection } from '@komora/domain/telemetry';
 import { HOUR_MS, MINUTE_MS } from '@komora/domain/time';
 import { MAX_READING_GAP_MS } from '../duration.js';
 import { createGatewayAlarm } from './gatewayAlarms.js';
@@ -10,6 +11,9 @@ const FULL_SOC_PCT = 99;
 const OVERLOAD_TOLERANCE_FACTOR = 1.1;
 const OVERLOAD_TOLERANCE_KW = 0.2;
 const OVERLOAD_ALARM_DELAY_MS = MINUTE_MS;
+const STALL_ALARM_DELAY_MS = 10 * MINUTE_MS;
+// A BMS may end a charge this far below its target.
+const STALL_TOLERANCE_PCT = 5;
 
 export const INITIAL_PLAUSIBILITY_STATE = {
   updatedAtMs: null,
@@ -17,6 +21,7 @@ export const INITIAL_PLAUSIBILITY_STATE = {
   energySinceSocChangeKWh: 0,
   isSocStuck: false,
   overloadDurationMs: 0,
+  stallDurationMs: 0,
 };
 
 function getMeasurablePowerKW({ powerKW, socPct }, capacityKWh) {
@@ -37,8 +42,16 @@ function isOverloaded(reading) {
   );
 }
 
-/** Advances the checks that compare readings with each other by one reading. */
-export function updatePlausibilityState(state, reading, { capacityKWh, nowMs }) {
+function isChargeStalled({ powerKW, socPct }, target) {
+  return (
+    target?.action === 'charge' &&
+    socPct < target.socMax - STALL_TOLERANCE_PCT &&
+    getPowerDirection(powerKW) !== 'charge'
+  );
+}
+
+/** Advances by one reading the checks that compare readings with each other and with `target`. */
+export function updatePlausibilityState(state, reading, { capacityKWh, target, nowMs }) {
   const gapMs = nowMs - (state.updatedAtMs ?? nowMs);
   const elapsedMs = gapMs > 0 && gapMs <= MAX_READING_GAP_MS ? gapMs : 0;
   const socPct = reading.socPct ?? state.socPct;
@@ -53,6 +66,7 @@ export function updatePlausibilityState(state, reading, { capacityKWh, nowMs }) 
     energySinceSocChangeKWh,
     isSocStuck: !hasSocChanged && (state.isSocStuck || isEnergyImplausible),
     overloadDurationMs: isOverloaded(reading) ? state.overloadDurationMs + elapsedMs : 0,
+    stallDurationMs: isChargeStalled(reading, target) ? state.stallDurationMs + elapsedMs : 0,
   };
 }
 
@@ -66,6 +80,9 @@ export function listPlausibilityAlarms(state, reading) {
   if (state.overloadDurationMs >= OVERLOAD_ALARM_DELAY_MS) {
     const params = { powerKW: Math.abs(reading.powerKW), limitKW: getBmsLimitKW(reading) };
     alarms.push(createGatewayAlarm('BMS_LIMIT_EXCEEDED', 'critical', params));
+  }
+  if (state.stallDurationMs >= STALL_ALARM_DELAY_MS) {
+    alarms.push(createGatewayAlarm('CHARGE_STALLED', 'warning'));
   }
   return alarms;
 }

@@ -19,7 +19,11 @@ export function observeReading(state, reading, nowMs) {
       })
     : state.temperature;
   const plausibility = site
-    ? updatePlausibilityState(state.plausibility, reading, { capacityKWh: site.capacityKWh, nowMs })
+    ? updatePlausibilityState(state.plausibility, reading, {
+        capacityKWh: site.capacityKWh,
+        target: state.selection?.target,
+        nowMs,
+      })
     : state.plausibility;
   const debouncedAlarms = debounceAlarms(state.debouncedAlarms, [
     ...reading.alarms,

@@ -88,10 +88,15 @@ export function createDeyeDevice(map, options) {
   async function readDiagnostics() {
     const registers = await readUnitBlocks(map.telemetryBlocks);
     const { batteryTemp, bmsTemp, bmsCurrent } = map.telemetry;
+    const configurationErrors = await listConfigurationErrors();
+    if ((await readBatterySettings()).maxChargeCurrentA === 0) {
+      const address = map.batterySettings.maxChargeCurrent;
+      configurationErrors.push(`Maximum charge current (register ${address}) is 0 A.`);
+    }
     return {
       wallClockMs: await readDeviceTimeMs(),
       bmsCurrentA: decodeSigned(registers[bmsCurrent]),
-      configurationErrors: await listConfigurationErrors(),
+      configurationErrors,
       temperatureSensor: {
         configuredOffset: temperatureOffset,
         bmsTempC: decodeTemperature(registers[bmsTemp]),
