@@ -239,6 +239,20 @@ components:
           type: [string, 'null']
           description: The code of the result's reason, such as GRID_OFFLINE or NOT_REPORTED.
         planReason: { $ref: '#/components/schemas/PlanReason' }
+        expectedFlows: { $ref: '#/components/schemas/ExpectedFlows' }
+    ExpectedFlows:
+      description: >-
+        The energy that a slot is forecast to move, in parts that lie inside one hour. Null or
+        absent without a forecast.
+      type: [array, 'null']
+      items:
+        type: object
+        additionalProperties: false
+        required: [start, end, energyKWh]
+        properties:
+          start: { $ref: './common.yaml#/components/schemas/Instant' }
+          end: { $ref: './common.yaml#/components/schemas/Instant' }
+          energyKWh: { type: number }
     PlanReason:
       description: Why the optimiser chose a slot; null for a user slot.
       type: [object, 'null']
@@ -284,13 +298,14 @@ components:
           type: array
           items:
             type: object
-            required: [start, end, action, powerKW, planReason]
+            required: [start, end, action, powerKW, planReason, expectedFlows]
             properties:
               start: { $ref: './common.yaml#/components/schemas/Instant' }
               end: { $ref: './common.yaml#/components/schemas/Instant' }
               action: { $ref: '#/components/schemas/SlotAction' }
               powerKW: { type: number }
               planReason: { $ref: '#/components/schemas/PlanReason' }
+              expectedFlows: { $ref: '#/components/schemas/ExpectedFlows' }
         socCurve:
           type: array
           items:

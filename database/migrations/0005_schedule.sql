@@ -34,6 +34,8 @@ CREATE TABLE slots (
   power_kw double precision NOT NULL CHECK (power_kw >= 0),
   origin text NOT NULL CHECK (origin IN ('user', 'optimiser')),
   plan_reason jsonb,
+  -- [{start, end, energyKWh}] from the last forecast before the slot began.
+  expected_flows jsonb,
   status text NOT NULL DEFAULT 'planned'
     CHECK (status IN ('planned', 'running', 'done', 'failed', 'skipped')),
   energy_kwh double precision CHECK (energy_kwh >= 0),

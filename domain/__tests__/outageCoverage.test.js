@@ -53,6 +53,26 @@ describe('estimateBackupTimeMs', () => {
     assert.equal(estimateBackupTimeMs(buildInputs({ loadProfileKW })), 3 * HOUR_MS);
   });
 
+  it('assumes that a load above the profile continues during an outage', () => {
+    const inputs = buildInputs({ telemetry: { gridOnline: false, loadPowerKW: 3.8 } });
+    assert.equal(estimateBackupTimeMs(inputs), HOUR_MS);
+  });
+
+  it('takes the battery power for the load of an outage when loadPowerKW is unknown', () => {
+    const telemetry = { gridOnline: false, loadPowerKW: null, powerKW: -3.8 };
+    assert.equal(estimateBackupTimeMs(buildInputs({ telemetry })), HOUR_MS);
+  });
+
+  it('is no longer for a load below the profile', () => {
+    const inputs = buildInputs({ telemetry: { gridOnline: false, loadPowerKW: 0.1 } });
+    assert.equal(estimateBackupTimeMs(inputs), 4 * HOUR_MS);
+  });
+
+  it('ignores the present load while the grid is on', () => {
+    const inputs = buildInputs({ telemetry: { loadPowerKW: 3.8 } });
+    assert.equal(estimateBackupTimeMs(inputs), 4 * HOUR_MS);
+  });
+
   it('is shorter in the cold', () => {
     assert.equal(estimateBackupTimeMs(buildInputs({ telemetry: { tempC: -10 } })), 3 * HOUR_MS);
   });
@@ -120,6 +140,16 @@ describe('assessOutageCoverage', () => {
   it('counts only the rest of a window that is underway', () => {
     const windows = [buildWindow('06:00', '14:00')];
     assert.deepEqual(listStatuses({ windows, telemetry: { gridOnline: false } }), ['covered']);
+  });
+
+  it('counts a high present load against the window underway only', () => {
+    const windows = [buildWindow('11:00', '14:00'), buildWindow('19:00', '22:00')];
+    const telemetry = { gridOnline: false, loadPowerKW: 3.8 };
+    assert.deepEqual(listStatuses({ windows, telemetry }), ['short', 'covered']);
+  });
+
+  it('expects the recharge that the gateway reports as due', () => {
+    assert.deepEqual(listStatuses({ telemetry: { socPct: 25, rechargeSocPct: 60 } }), ['covered']);
   });
 
   it('gives no verdict during a grid loss outside the schedule', () => {
@@ -192,6 +222,14 @@ describe('predictLowSocMs', () => {
   it('assumes that a grid loss outside the schedule continues', () => {
     const inputs = buildInputs({ windows: [], telemetry: { gridOnline: false } });
     assert.equal(predictLowSocMs(20, inputs), toKyivMs('15:00'));
+  });
+
+  it('comes earlier under a high present load', () => {
+    const inputs = buildInputs({
+      windows: [],
+      telemetry: { gridOnline: false, loadPowerKW: 2.85 },
+    });
+    assert.equal(predictLowSocMs(20, inputs), toKyivMs('13:00'));
   });
 
   it('returns null when the SOC only reaches the threshold', () => {

@@ -24,6 +24,16 @@ describe('calculateSaving', () => {
     assert.equal(calculateSaving([slot], PRICES), 15);
   });
 
+  it('prices the expected flows of a slot that stops early', () => {
+    const expectedFlows = [{ ...buildWindow(0, 0.5), energyKWh: 1 }];
+    assert.equal(calculateSaving([buildSlot('charge', 0, 3, { expectedFlows })], PRICES), -1);
+  });
+
+  it('leaves out the expected flows after the end of a shortened slot', () => {
+    const expectedFlows = [{ ...buildWindow(2, 3), energyKWh: 2 }];
+    assert.equal(calculateSaving([buildSlot('discharge', 2, 2.5, { expectedFlows })], PRICES), 10);
+  });
+
   it('counts nothing for a skipped slot', () => {
     const slot = buildSlot('discharge', 2, 3, { status: 'skipped', energyKWh: null });
     assert.equal(calculateSaving([slot], PRICES), 0);

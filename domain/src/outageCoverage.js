@@ -37,6 +37,15 @@ function getBaseMode({ controlState, mode, runningAction, gridOnline, powerKW })
   return gridOnline && getPowerDirection(powerKW) === 'discharge' ? 'selfConsumption' : 'manual';
 }
 
+/**
+ * Returns an outage from `telemetry.ts` to `endMs`. If it has really begun, a load above the profile
+ * is assumed to continue, so that the estimate is too short rather than too long.
+ */
+function buildImmediateOutage({ ts, gridOnline, loadPowerKW, powerKW }, endMs) {
+  const presentLoadKW = loadPowerKW ?? -(powerKW ?? 0);
+  return { startMs: Date.parse(ts), endMs, minLoadKW: gridOnline === false ? presentLoadKW : 0 };
+}
+
 /** Forecasts with the grid off during `windows`. A grid loss outside the schedule never ends. */
 function forecastWithWindows(inputs, windows) {
   const { site, telemetry, outages } = inputs;
@@ -45,7 +54,8 @@ function forecastWithWindows(inputs, windows) {
   const outageRanges = windows.map(toRange);
   if (telemetry.gridOnline === false) {
     const currentWindow = findCurrentWindow(outages.windows, startMs);
-    outageRanges.push({ startMs, endMs: currentWindow ? Date.parse(currentWindow.end) : Infinity });
+    const outageEndMs = currentWindow ? Date.parse(currentWindow.end) : Infinity;
+    outageRanges.unshift(buildImmediateOutage(telemetry, outageEndMs));
   }
   const endMs = Math.max(startMs + DAY_MS, ...windows.map(window => Date.parse(window.end)));
   return forecastSoc(
@@ -81,7 +91,8 @@ export function estimateBackupTimeMs(inputs) {
   }
   const startMs = Date.parse(inputs.telemetry.ts);
   const endMs = startMs + FORECAST_HORIZON_MS;
-  const steps = forecastSoc(inputs, { outageRanges: [{ startMs, endMs }], endMs });
+  const outageRanges = [buildImmediateOutage(inputs.telemetry, endMs)];
+  const steps = forecastSoc(inputs, { outageRanges, endMs });
   return (steps.find(step => step.settledAtMs < step.endMs)?.settledAtMs ?? endMs) - startMs;
 }
 

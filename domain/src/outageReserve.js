@@ -66,6 +66,11 @@ export function listOutageReserves({ windows, loadProfileKW }, { site, telemetry
   return reserves;
 }
 
+/** Returns the SOC to recharge to after an outage that began at `socBeforeOutagePct`. */
+export function getRechargeTargetPct(socBeforeOutagePct, { socMin, socMax }) {
+  return Math.min(socMax, Math.max(socMin, Math.floor(socBeforeOutagePct)));
+}
+
 /** Returns the `{targetSocPct, endMs}` that the battery must hold at `instantMs`, or null. */
 export function findActiveReserve(reserves, { emergencyUntil, socMax, instantMs }) {
   if (emergencyUntil && instantMs < Date.parse(emergencyUntil)) {

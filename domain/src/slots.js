@@ -51,7 +51,14 @@ export function listOverlappingSlots(slot, slots, origin) {
 /** Returns `fields` as a planned user slot. An idle slot has no power. */
 export function toUserSlot(fields) {
   const powerKW = fields.action === 'idle' ? 0 : fields.powerKW;
-  return { ...fields, powerKW, origin: 'user', status: 'planned', planReason: null };
+  return {
+    ...fields,
+    powerKW,
+    origin: 'user',
+    status: 'planned',
+    planReason: null,
+    expectedFlows: null,
+  };
 }
 
 export function validateScheduleMode(mode) {

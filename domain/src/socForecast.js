@@ -1,13 +1,17 @@
 import {
   calculateEnergyKWh,
   estimateChargePowerKW,
+  estimateDischargePowerKW,
   listLoadIntervals,
   toChargedPct,
   toDischargedPct,
 } from './batteryEstimates.js';
-import { findActiveReserve, listOutageReserves } from './outageReserve.js';
+import { findActiveReserve, getRechargeTargetPct, listOutageReserves } from './outageReserve.js';
 import { listPlannedWindows } from './outageWindows.js';
 import { toRange } from './time.js';
+
+// Absorbs floating-point error when an SOC is compared with a target.
+const SOC_EPSILON_PCT = 1e-6;
 
 function findRangeAt(ranges, instantMs) {
   return ranges.find(({ startMs, endMs }) => startMs <= instantMs && instantMs < endMs);
@@ -28,64 +32,63 @@ function splitIntervals(intervals, boundariesMs) {
   });
 }
 
-function getDefaultAction({ site, telemetry }, loadKW) {
-  const actionByMode = {
-    selfConsumption: { action: 'discharge', powerKW: loadKW },
-    backupReserve: { action: 'charge', powerKW: site.maxPowerKW },
+// A flow is `{cause, powerKW, limitSocPct}`: grid-side power, positive while charging, that lasts
+// until the SOC reaches the limit. `cause` is outage, reserve, action or mode.
+
+function getRequestedFlow(battery, { activeAction, loadKW }) {
+  if (!activeAction) {
+    const powerByModeKW = {
+      selfConsumption: -loadKW,
+      backupReserve: estimateChargePowerKW(battery, loadKW),
+    };
+    return { cause: 'mode', powerKW: powerByModeKW[battery.telemetry.mode] ?? 0 };
+  }
+  const powerByActionKW = {
+    charge: Math.min(activeAction.powerKW, estimateChargePowerKW(battery, loadKW)),
+    discharge: -Math.min(activeAction.powerKW, estimateDischargePowerKW(battery, loadKW)),
+    idle: 0,
   };
-  return actionByMode[telemetry.mode] ?? { action: 'idle' };
-}
-
-function getChargeChange(battery, interval, { powerKW, limitSocPct }) {
-  const effectivePowerKW = Math.min(powerKW, estimateChargePowerKW(battery, interval.loadKW));
-  const changePct = toChargedPct(calculateEnergyKWh(interval, effectivePowerKW), battery);
-  return { changePct, limitSocPct };
-}
-
-function getDischargeChange(battery, interval, { powerKW, limitSocPct }) {
-  const changePct = -toDischargedPct(calculateEnergyKWh(interval, powerKW), battery);
-  return { changePct, limitSocPct };
+  return { cause: 'action', powerKW: powerByActionKW[activeAction.action] };
 }
 
 /** Follows the gateway's precedence: the user's own action, the reserve, then automation. */
-function getGridChange(battery, interval, { socPct, activeAction, reserveSocPct }) {
-  const { site, telemetry } = battery;
+function getGridFlow(battery, { socPct, loadKW, activeAction, reserveSocPct }) {
+  const { socMin, socMax } = battery.telemetry;
   const isUserAction = activeAction && activeAction.origin !== 'optimiser';
   const floorSocPct = isUserAction ? 0 : reserveSocPct;
-  const { action, powerKW } = activeAction ?? getDefaultAction(battery, interval.loadKW);
-
-  if (Math.round(socPct) < Math.round(floorSocPct)) {
-    return getChargeChange(battery, interval, { powerKW: Infinity, limitSocPct: floorSocPct });
+  if (socPct < floorSocPct - SOC_EPSILON_PCT) {
+    const powerKW = estimateChargePowerKW(battery, loadKW);
+    return { cause: 'reserve', powerKW, limitSocPct: floorSocPct };
   }
-  if (action === 'charge') {
-    return getChargeChange(battery, interval, { powerKW, limitSocPct: telemetry.socMax });
-  }
-  if (action === 'discharge') {
-    return getDischargeChange(battery, interval, {
-      powerKW: site.exportAllowed ? powerKW : Math.min(powerKW, interval.loadKW),
-      limitSocPct: Math.max(telemetry.socMin, floorSocPct),
-    });
-  }
-  return { changePct: 0, limitSocPct: socPct };
+  const flow = getRequestedFlow(battery, { activeAction, loadKW });
+  return { ...flow, limitSocPct: flow.powerKW > 0 ? socMax : Math.max(socMin, floorSocPct) };
 }
 
-/** Applies a linear SOC change over `interval`; `settledAtMs` is when it reaches its limit. */
-function applyChange({ startMs, endMs }, startSocPct, { changePct, limitSocPct }) {
+/** Runs `flow` over `range`. A step that reaches the reserve ends there, for the next flow. */
+function applyFlow(battery, { cause, powerKW, limitSocPct }, { range, startSocPct }) {
+  const toSocChangePct = powerKW > 0 ? toChargedPct : toDischargedPct;
+  const energyKWh = calculateEnergyKWh(range, powerKW);
+  const changePct = toSocChangePct(energyKWh, battery);
   const activeShare =
     changePct === 0 ? 1 : Math.min(1, Math.max(0, (limitSocPct - startSocPct) / changePct));
+  const settledAtMs = Math.round(range.startMs + (range.endMs - range.startMs) * activeShare);
   return {
-    startMs,
-    endMs,
+    startMs: range.startMs,
+    endMs: cause === 'reserve' ? settledAtMs : range.endMs,
+    settledAtMs,
     startSocPct,
     endSocPct: startSocPct + changePct * activeShare,
-    settledAtMs: Math.round(startMs + (endMs - startMs) * activeShare),
+    cause,
+    energyKWh: Math.abs(energyKWh) * activeShare,
   };
 }
 
 /**
  * Forecasts the SOC from `telemetry.ts` to `endMs` as consecutive steps `{startMs, endMs,
- * startSocPct, endSocPct, settledAtMs}`. The grid is off during `outageRanges`. `actions` are
- * `{start, end, action, powerKW, origin}` in order of precedence. Solar production is not counted.
+ * settledAtMs, startSocPct, endSocPct, cause, energyKWh}`; the energy flows until `settledAtMs`.
+ * The grid is off during `outageRanges`, whose optional `minLoadKW` overrides a lower profile.
+ * `actions` are `{start, end, action, powerKW, origin}` in order of precedence. Solar production
+ * is not counted.
  */
 export function forecastSoc(
   { site, telemetry, loadProfileKW, outages, actions = [] },
@@ -110,29 +113,32 @@ export function forecastSoc(
 
   const steps = [];
   let { socPct } = telemetry;
-  // After an outage the gateway recharges to the SOC that the outage began with.
-  let rechargeSocPct = 0;
-  for (const interval of intervals) {
-    const instantMs = interval.startMs;
-    let change;
-    if (findRangeAt(outageRanges, instantMs)) {
-      rechargeSocPct = Math.min(socMax, Math.max(rechargeSocPct, socPct, socMin));
-      change = getDischargeChange(battery, interval, {
-        powerKW: interval.loadKW,
-        limitSocPct: cutoffSocPct ?? socMin,
-      });
+  let instantMs = startMs;
+  let rechargeSocPct = telemetry.rechargeSocPct ?? 0;
+  while (instantMs < endMs) {
+    const { loadKW, endMs: intervalEndMs } = findRangeAt(intervals, instantMs);
+    const outage = findRangeAt(outageRanges, instantMs);
+    let flow;
+    if (outage) {
+      const socBeforeOutagePct = Math.max(rechargeSocPct, socPct + SOC_EPSILON_PCT);
+      rechargeSocPct = getRechargeTargetPct(socBeforeOutagePct, telemetry);
+      const powerKW = -Math.max(loadKW, outage.minLoadKW ?? 0);
+      flow = { cause: 'outage', powerKW, limitSocPct: cutoffSocPct ?? socMin };
     } else {
-      rechargeSocPct = Math.round(socPct) < Math.round(rechargeSocPct) ? rechargeSocPct : 0;
+      rechargeSocPct = socPct < rechargeSocPct - SOC_EPSILON_PCT ? rechargeSocPct : 0;
       const reserve = findActiveReserve(reserves, { emergencyUntil, socMax, instantMs });
-      change = getGridChange(battery, interval, {
+      flow = getGridFlow(battery, {
         socPct,
+        loadKW,
         activeAction: findRangeAt(actionRanges, instantMs),
         reserveSocPct: Math.max(reserve?.targetSocPct ?? 0, rechargeSocPct),
       });
     }
-    const step = applyChange(interval, socPct, change);
+    const range = { startMs: instantMs, endMs: intervalEndMs };
+    const step = applyFlow(battery, flow, { range, startSocPct: socPct });
     steps.push(step);
     socPct = step.endSocPct;
+    instantMs = step.endMs;
   }
   return steps;
 }

@@ -101,9 +101,9 @@ describe('optimisePlan: limits', () => {
     assert.deepEqual((await planHours([1, 9], { telemetry: { tempC: -2 } })).slots, []);
   });
 
-  it('leaves room for the load under gridImportLimitKW', async () => {
+  it("leaves room for the load and the gateway's margin under gridImportLimitKW", async () => {
     const overrides = { site: { gridImportLimitKW: 4 }, outages: { loadProfileKW } };
-    assert.equal((await planHours([1, 9], overrides)).slots[0].powerKW, 3.05);
+    assert.equal((await planHours([1, 9], overrides)).slots[0].powerKW, 2.59);
   });
 
   it('caps discharge by the expected load without export permission', async () => {
@@ -112,6 +112,31 @@ describe('optimisePlan: limits', () => {
       (await planHours([1, 9], { ...overrides, telemetry: { socPct: 50 } })).slots[1].powerKW,
       0.95,
     );
+  });
+
+  it('caps discharge by the limit of the BMS', async () => {
+    const { slots } = await planHours([1, 9], { telemetry: { socPct: 50, dischargeLimitKW: 2 } });
+    assert.equal(slots[1].powerKW, 2);
+  });
+
+  describe('with a load that changes through the price peak and no export permission', () => {
+    const planPeak = () =>
+      planHours([1, 9, 10, 12], {
+        site: { exportAllowed: false },
+        outages: { loadProfileKW: [0, 0.9, 0.6, 0.3, ...Array(20).fill(0)] },
+      });
+
+    it('follows the load in one slot', async () => {
+      assert.deepEqual(describeSlots(await planPeak()), [
+        'charge 00:00-01:00',
+        'discharge 01:00-04:00',
+      ]);
+    });
+
+    it("counts each hour's load, not the slot's power, as saved", async () => {
+      const expectedUah = 0.9 * 9 + 0.6 * 10 + 0.3 * 12 - 2 * 1;
+      assert.equal((await planPeak()).savingUah.toFixed(2), expectedUah.toFixed(2));
+    });
   });
 
   it('needs few slots for a load that differs in every hour', async () => {
@@ -182,6 +207,12 @@ describe('optimisePlan: outages', () => {
       slots: [buildSlot('discharge', 6, 7, { powerKW: 3.5 })],
     });
     assert.equal(slots[0].start, toIsoString(getHourMs(8.25)));
+  });
+
+  it('waits for the recharge that the gateway reports as due', async () => {
+    const telemetry = { socPct: 45, rechargeSocPct: 90 };
+    const { slots } = await planHours([15, 15, 15, 1], { telemetry });
+    assert.equal(slots[0].start, toIsoString(getHourMs(1)));
   });
 
   it('does not sell the reserve afterwards at the price that it cost', async () => {

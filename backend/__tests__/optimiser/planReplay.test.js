@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { createBatteryState, stepBattery } from '@komora/dev/simulator/batteryModel.js';
-import { listOutageReserves } from '@komora/domain/outageReserve';
+import { getImportHeadroomKW } from '@komora/domain/batteryEstimates';
+import { ONE_WAY_EFFICIENCY } from '@komora/domain/energy';
+import { getRechargeTargetPct, listOutageReserves } from '@komora/domain/outageReserve';
+import { findPriceAt, toUahPerKWh } from '@komora/domain/prices';
 import { QUARTER_HOUR_MS, validateSlot } from '@komora/domain/slots';
 import { getChargeDeratingFactor } from '@komora/domain/temperature';
 import { HOUR_MS, MINUTE_MS } from '@komora/domain/time';
@@ -19,8 +22,8 @@ import { optimisePlan } from '../../src/optimiser/optimisePlan.js';
 
 const TOLERANCE = 1e-6;
 
-// A shortfall that rounds to one point is not reported, and an earlier outage can cost one more.
-const RESERVE_TOLERANCE_PCT = 2.5;
+// The gateway recharges to a whole SOC point, so a shortfall within one point is not reported.
+const RESERVE_TOLERANCE_PCT = 1.001;
 
 const buildDecimals = (min, max) =>
   fc.integer({ min: min * 100, max: max * 100 }).map(value => value / 100);
@@ -42,8 +45,7 @@ const scenarios = fc
     nowMs: fc.constant(DAY_RANGE.startMs - 5 * MINUTE_MS),
     site: fc.record({
       capacityKWh: fc.integer({ min: 5, max: 60 }),
-      // Not below the highest load, which would overload the inverter in an outage.
-      maxPowerKW: fc.integer({ min: 3, max: 20 }),
+      maxPowerKW: fc.integer({ min: 1, max: 20 }),
       exportAllowed: fc.boolean(),
       gridImportLimitKW: fc.option(fc.integer({ min: 4, max: 20 }), { freq: 2 }),
     }),
@@ -82,9 +84,10 @@ function replayPlan(plan, { site, telemetry, outages, slots }) {
   for (let startMs = DAY_RANGE.startMs; startMs < DAY_RANGE.endMs; startMs += QUARTER_HOUR_MS) {
     const startSocPct = battery.socPct;
     const gridOnline = !findCovering(outages.windows, startMs);
+    const readingPct = startSocPct + TOLERANCE;
     if (!gridOnline) {
-      rechargeSocPct = Math.min(socMax, Math.max(socMin, Math.round(startSocPct), rechargeSocPct));
-    } else if (Math.round(startSocPct) >= rechargeSocPct) {
+      rechargeSocPct = getRechargeTargetPct(Math.max(readingPct, rechargeSocPct), telemetry);
+    } else if (readingPct >= rechargeSocPct) {
       rechargeSocPct = 0;
     }
     const userSlot = findCovering(slots, startMs);
@@ -92,16 +95,19 @@ function replayPlan(plan, { site, telemetry, outages, slots }) {
     const loadPowerKW = outages.loadProfileKW[Math.floor((startMs - DAY_RANGE.startMs) / HOUR_MS)];
     const chargeLimitKW = Math.min(
       site.maxPowerKW * getChargeDeratingFactor(telemetry, site.temperatureThresholds),
-      (site.gridImportLimitKW ?? Infinity) - loadPowerKW,
+      getImportHeadroomKW(site, loadPowerKW),
     );
+    const userLimitKW = userSlot?.action === 'charge' ? chargeLimitKW : site.maxPowerKW;
     const target = [
-      userSlot && { ...userSlot, socMin, socMax },
+      userSlot && { ...userSlot, powerKW: Math.min(userSlot.powerKW, userLimitKW), socMin, socMax },
       rechargeSocPct > 0 && { action: 'charge', powerKW: chargeLimitKW, socMax: rechargeSocPct },
       slot && { ...slot, socMin: 0, socMax: 100 },
       { action: 'idle' },
     ].find(Boolean);
+    // In an outage the simulator would shed a load above its rating; the forecast counts all of it.
+    const maxPowerKW = Math.max(site.maxPowerKW, gridOnline ? 0 : loadPowerKW);
     battery = stepBattery(
-      { ...battery, gridOnline },
+      { ...battery, gridOnline, maxPowerKW },
       { target: { ...site, ...target }, loadPowerKW, elapsedMs: QUARTER_HOUR_MS },
     );
     steps.push({ ...battery, startMs, startSocPct, slot, chargeLimitKW });
@@ -109,35 +115,71 @@ function replayPlan(plan, { site, telemetry, outages, slots }) {
   return steps;
 }
 
-function checkPlans(assertPlan, arbitrary = scenarios) {
-  const property = fc.asyncProperty(arbitrary, async scenario => {
-    const plan = await optimisePlan(scenario);
-    assertPlan({ ...scenario, plan, steps: replayPlan(plan, scenario) });
-  });
-  return fc.assert(property, { seed: 7, numRuns: 50 });
+function calculateStepCostUah({ startMs, startSocPct, socPct }, { site, prices }) {
+  const storedKWh = ((socPct - startSocPct) / 100) * site.capacityKWh;
+  const gridKWh = storedKWh > 0 ? storedKWh / ONE_WAY_EFFICIENCY : storedKWh * ONE_WAY_EFFICIENCY;
+  return gridKWh * toUahPerKWh(findPriceAt(prices, startMs));
+}
+
+function replayScenarios(arbitrary, numRuns) {
+  return Promise.all(
+    fc.sample(arbitrary, { seed: 7, numRuns }).map(async scenario => {
+      const plan = await optimisePlan(scenario);
+      return { scenario, plan, steps: replayPlan(plan, scenario) };
+    }),
+  );
+}
+
+// Solving dominates the run time, so the properties share one sample.
+const sharedReplays = await replayScenarios(scenarios, 150);
+
+function checkPlans(assertPlan, replays = sharedReplays) {
+  for (const { scenario, plan, steps } of replays) {
+    try {
+      assertPlan({ ...scenario, plan, steps });
+    } catch (cause) {
+      throw new Error(`Property failed for ${JSON.stringify(scenario)}`, { cause });
+    }
+  }
 }
 
 describe('generated plans replayed on the simulator', () => {
   it('stay inside the SOC limits', () =>
-    checkPlans(({ steps, outages, telemetry: { socMin, socMax } }) => {
+    checkPlans(({ steps, telemetry: { socMin, socMax } }) => {
       for (const { slot, socPct } of steps.filter(step => step.slot)) {
         const marginPct = slot.action === 'charge' ? socMax - socPct : socPct - socMin;
-        // The gateway recharges to a whole SOC point, so each outage can shift the SOC by one.
-        const outageCount = outages.windows.filter(({ start }) => start < slot.start).length;
-        assert.ok(
-          marginPct > -outageCount - TOLERANCE,
-          `${slot.action} at ${slot.start} reached ${socPct} %`,
-        );
+        assert.ok(marginPct > -TOLERANCE, `${slot.action} at ${slot.start} reached ${socPct} %`);
       }
     }));
 
-  it('stay inside the charge, import and export limits', () =>
+  it('stay inside the power and import limits', () =>
     checkPlans(({ steps, site }) => {
-      for (const { slot, loadPowerKW, chargeLimitKW } of steps.filter(step => step.slot)) {
-        const dischargeLimitKW = site.exportAllowed ? site.maxPowerKW : loadPowerKW;
-        const limitKW = slot.action === 'charge' ? chargeLimitKW : dischargeLimitKW;
+      for (const { slot, chargeLimitKW } of steps.filter(step => step.slot)) {
+        const limitKW = slot.action === 'charge' ? chargeLimitKW : site.maxPowerKW;
         assert.ok(slot.powerKW <= limitKW + TOLERANCE, `${slot.powerKW} kW exceeds ${limitKW} kW`);
       }
+    }));
+
+  it('request no more than the peak load of a discharge without export permission', () =>
+    checkPlans(
+      ({ plan, steps }) => {
+        for (const slot of plan.slots.filter(({ action }) => action === 'discharge')) {
+          const loadsKW = steps.filter(step => step.slot === slot).map(step => step.loadPowerKW);
+          assert.ok(slot.powerKW <= Math.max(...loadsKW), `${slot.powerKW} kW exceeds ${loadsKW}`);
+        }
+      },
+      sharedReplays.filter(({ scenario }) => !scenario.site.exportAllowed),
+    ));
+
+  it('earn the saving that they state', () =>
+    checkPlans(({ plan, steps, site, prices }) => {
+      const savingUah = steps
+        .filter(step => step.slot)
+        .reduce((totalUah, step) => totalUah - calculateStepCostUah(step, { site, prices }), 0);
+      assert.ok(
+        Math.abs(savingUah - plan.savingUah) < 0.1,
+        `${savingUah} of ${plan.savingUah} UAH`,
+      );
     }));
 
   it('have no slot during an outage', () =>
@@ -168,15 +210,13 @@ describe('generated plans replayed on the simulator', () => {
       }
     }));
 
-  it('lose no money when no reserve or user slot requires energy', () =>
+  it('lose no money when no reserve or user slot requires energy', async () => {
+    const tradingScenarios = scenarios
+      .filter(({ telemetry }) => telemetry.socPct >= telemetry.socMin)
+      .map(scenario => ({ ...scenario, slots: [], outages: { ...scenario.outages, windows: [] } }));
     checkPlans(
       ({ plan }) => assert.ok(plan.savingUah >= 0, `savingUah is ${plan.savingUah}`),
-      scenarios
-        .filter(({ telemetry }) => telemetry.socPct >= telemetry.socMin)
-        .map(scenario => ({
-          ...scenario,
-          slots: [],
-          outages: { ...scenario.outages, windows: [] },
-        })),
-    ));
+      await replayScenarios(tradingScenarios, 50),
+    );
+  });
 });

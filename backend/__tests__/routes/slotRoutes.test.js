@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { getSlotEnergyKWh } from '@komora/domain/saving';
 import { insertSlot } from '../../src/repositories/slotRepository.js';
 import { countStatuses, runConcurrently } from '../support/concurrency.js';
 import { buildSlotBody, startScheduleBackend, toInstant } from '../support/scheduleBackend.js';
@@ -29,6 +30,7 @@ describe('POST /sites/{siteId}/slots', () => {
         energyKWh: null,
         message: null,
         planReason: null,
+        expectedFlows: body.expectedFlows,
       },
     ]);
   });
@@ -98,6 +100,36 @@ describe('POST /sites/{siteId}/slots', () => {
   });
 });
 
+describe('expectedFlows', () => {
+  const sample = { socPct: 71, socMin: 20, socMax: 90, sohPct: 100, loadPowerKW: 0.5 };
+
+  it('end where a charge reaches socMax', async () => {
+    const { addSlot } = await createSite({ sample });
+    const { body } = await addSlot('02:00', '06:00', { powerKW: 4 });
+    assert.deepEqual(body.expectedFlows, [
+      { start: toInstant('02:00'), end: toInstant('02:30'), energyKWh: 2 },
+    ]);
+  });
+
+  it('hold only the load of a discharge without export permission', async () => {
+    const { addSlot } = await createSite({ sample, fields: { exportAllowed: false } });
+    const { body } = await addSlot('02:00', '04:00', { action: 'discharge' });
+    assert.equal(getSlotEnergyKWh(body), 1);
+  });
+
+  it('are empty once an earlier slot fills the battery', async () => {
+    const { addSlot, listSlots } = await createSite({ sample });
+    await addSlot('05:00', '06:00');
+    await addSlot('02:00', '04:00');
+    assert.deepEqual((await listSlots())[1].expectedFlows, []);
+  });
+
+  it('are null while socPct is unknown', async () => {
+    const { addSlot } = await createSite({ sample: { socPct: null } });
+    assert.equal((await addSlot('02:00', '04:00')).body.expectedFlows, null);
+  });
+});
+
 describe('slots table', () => {
   it('refuses an overlap that bypasses the service', async () => {
     const { site } = await createSite();
@@ -113,7 +145,12 @@ describe('PATCH and DELETE /sites/{siteId}/slots/{slotId}', () => {
     const { site, sendAsOwner } = await createSite();
     const slot = await insertOptimiserSlot(site, '02:00', '04:00');
     const { body } = await sendAsOwner('patch', `/slots/${slot.id}`, { powerKW: 3 });
-    assert.deepEqual(body, { ...slot, powerKW: 3, origin: 'user' });
+    assert.deepEqual(body, {
+      ...slot,
+      powerKW: 3,
+      origin: 'user',
+      expectedFlows: body.expectedFlows,
+    });
   });
 
   it('keeps the slot when its edit is refused', async () => {

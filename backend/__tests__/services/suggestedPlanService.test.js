@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { calculateSaving } from '@komora/domain/saving';
 import { MINUTE_MS, getOverlapMs, toIsoString, toRange } from '@komora/domain/time';
-import { setTariffRate } from '../../src/services/priceService.js';
+import { listPrices, setTariffRate } from '../../src/services/priceService.js';
 import { replanSite } from '../../src/services/suggestedPlanService.js';
 import { startScheduleBackend, toInstant } from '../support/scheduleBackend.js';
 
@@ -62,6 +63,24 @@ describe('getSuggestion', () => {
   }
 });
 
+describe('replanSite', () => {
+  it('expects no energy from a slot that a new outage covers', async () => {
+    const testSite = await createSite();
+    await testSite.addSlot('21:00', '22:00');
+    await markOutage(testSite);
+    await runQueuedJobs();
+    assert.deepEqual((await testSite.listSlots())[0].expectedFlows, []);
+  });
+
+  it('keeps the expected flows of a slot that has begun', async () => {
+    const testSite = await createSite();
+    const { body: slot } = await testSite.addSlot('00:15', '01:15');
+    await uploadLaterSample(testSite, 35, { socPct: 60 });
+    await runQueuedJobs();
+    assert.deepEqual(await testSite.listSlots(), [slot]);
+  });
+});
+
 describe('acceptPlan', () => {
   it("schedules the plan's slots with their reasons", async () => {
     const { body: slots } = await (await createPlannedSite()).acceptPlan().expect(200);
@@ -72,6 +91,14 @@ describe('acceptPlan', () => {
         ['optimiser', 'HIGH_PRICE'],
       ],
     );
+  });
+
+  it('gives the schedule the saving that the plan stated', async () => {
+    const testSite = await createPlannedSite({ fields: { exportAllowed: false } });
+    await uploadLaterSample(testSite, 1, { socPct: 54 });
+    const { body: slots } = await testSite.acceptPlan().expect(200);
+    const prices = await listPrices(context, { zone: 'twoZone' });
+    assert.equal(calculateSaving(slots, prices), testSite.plan.savingUah);
   });
 
   it('marks the plan as accepted', async () => {

@@ -88,7 +88,7 @@ function addHorizonEnd(programme, { soc, finalSocPct }, { site, prices }) {
 
 /**
  * Finds the cheapest use of `periods` that takes the battery from `initialSocPct` to at least
- * `finalSocPct`. Resolves to the periods with `action` and grid-side `energyKWh`.
+ * `finalSocPct`. Resolves to the periods with `action`, grid-side `energyKWh` and `endSocPct`.
  */
 export async function solveDispatch(periods, { initialSocPct, finalSocPct, scenario }) {
   const programme = createLinearProgramme();
@@ -102,9 +102,9 @@ export async function solveDispatch(periods, { initialSocPct, finalSocPct, scena
 
   const solution = await programme.solveProgramme();
   return periods.map((period, index) => {
-    const { charge, discharge } = variablesByPeriod[index];
+    const { charge, discharge, soc: endSoc } = variablesByPeriod[index];
     const netEnergyKWh = solution[charge] - solution[discharge];
     const action = netEnergyKWh > 0 ? 'charge' : 'discharge';
-    return { ...period, action, energyKWh: Math.abs(netEnergyKWh) };
+    return { ...period, action, energyKWh: Math.abs(netEnergyKWh), endSocPct: solution[endSoc] };
   });
 }

@@ -1,21 +1,31 @@
-import { calculateEnergyKWh, toChargedPct, toDischargedPct } from '@komora/domain/batteryEstimates';
+import { toChargedPct, toDischargedPct } from '@komora/domain/batteryEstimates';
 import { listOutageReserves } from '@komora/domain/outageReserve';
 import { getPriceRange } from '@komora/domain/prices';
 import { calculateSaving } from '@komora/domain/saving';
 import { ceilToQuarterHour } from '@komora/domain/slots';
-import { HOUR_MS, MINUTE_MS, toIsoString, toRange } from '@komora/domain/time';
+import { MINUTE_MS, toIsoString } from '@komora/domain/time';
 
 import { solveDispatch } from './dispatch.js';
 import { listPeriods } from './periods.js';
-import { forecastSocAt, forecastSocCurve } from './planForecast.js';
-import { mergeIntoSlots } from './slotMerging.js';
+import {
+  addUnscheduledOutage,
+  forecastPlan,
+  forecastSocAt,
+  listExpectedFlows,
+  toSocCurve,
+} from './planForecast.js';
+import { mergeIntoDrafts } from './slotMerging.js';
+import { applyPower, findPowerKW, sumEnergyKWh } from './slotPower.js';
 import { explainSlot } from './slotReasons.js';
 
 // Time to accept the plan and deliver it to the gateway before its first slot.
 const MIN_LEAD_MS = 3 * MINUTE_MS;
-const UNSCHEDULED_OUTAGE_DURATION_MS = 4 * HOUR_MS;
+
 const POWER_STEPS_PER_KW = 100;
-const MIN_SLOT_SOC_CHANGE_PCT = 1;
+const MIN_SLOT_CAPACITY_SHARE = 0.01;
+
+// The gateway recharges to a whole SOC point after an outage, which can cost the next reserve one.
+const MAX_UNREPORTED_SHORTFALL_PCT = 1.001;
 
 /** Returns the earliest start of a slot planned at `nowMs`. */
 export function getPlanStartMs(nowMs) {
@@ -25,18 +35,6 @@ export function getPlanStartMs(nowMs) {
 /** Returns the end of the last published price. */
 export function getPlanEndMs(prices) {
   return Math.max(...prices.map(price => getPriceRange(price).endMs));
-}
-
-/** Adds a window for a grid loss that no schedule announced, whose end is unknown. */
-function addUnscheduledOutage(outages, { telemetry, nowMs }) {
-  const isScheduled = outages.windows
-    .map(toRange)
-    .some(({ startMs, endMs }) => startMs <= nowMs && nowMs < endMs);
-  if (telemetry.gridOnline !== false || isScheduled) {
-    return outages;
-  }
-  const end = toIsoString(ceilToQuarterHour(nowMs + UNSCHEDULED_OUTAGE_DURATION_MS));
-  return { ...outages, windows: [{ start: toIsoString(nowMs), end }, ...outages.windows] };
 }
 
 function solvePeriods(scenario) {
@@ -57,21 +55,41 @@ function solvePeriods(scenario) {
   });
 }
 
-/** Rounds each power down, so that no slot runs into a SOC limit, and drops negligible slots. */
-function roundSlots(mergedSlots, scenario) {
-  const { socMin, socMax } = scenario.telemetry;
+/** Rounds with `roundSteps`; toFixed keeps a solver result such as 4.9999999999 kW at 5 kW. */
+function roundPowerKW(powerKW, roundSteps) {
+  return roundSteps(Number((powerKW * POWER_STEPS_PER_KW).toFixed(6))) / POWER_STEPS_PER_KW;
+}
+
+/**
+ * Returns the power that takes the battery from `socPct` to `targetSocPct`. Rounding favours the
+ * higher SOC, up to `socMax`, so that it never costs part of a reserve.
+ */
+function selectPowerKW(draft, { socPct, targetSocPct }, scenario) {
+  if (draft.action === 'discharge') {
+    const energyKWh = (socPct - targetSocPct) / toDischargedPct(1, scenario);
+    return roundPowerKW(findPowerKW(draft, energyKWh), Math.floor);
+  }
+  const [powerKW, maxPowerKW] = [targetSocPct, scenario.telemetry.socMax].map(endSocPct =>
+    findPowerKW(draft, (endSocPct - socPct) / toChargedPct(1, scenario)),
+  );
+  return Math.min(roundPowerKW(powerKW, Math.ceil), roundPowerKW(maxPowerKW, Math.floor));
+}
+
+/**
+ * Gives each draft its power and drops the negligible ones. A slot aims at the solved SOC, not at
+ * the solved energy, so that it makes up for rounding and for dropped slots before it.
+ */
+function toSlots(drafts, scenario) {
+  const minEnergyKWh = scenario.site.capacityKWh * MIN_SLOT_CAPACITY_SHARE;
   const slots = [];
-  for (const { action, powerKW: solvedPowerKW, ...range } of mergedSlots) {
-    const socPct = forecastSocAt(scenario, slots, range.startMs);
-    const toSocChangePct = action === 'charge' ? toChargedPct : toDischargedPct;
-    const pctPerKW = toSocChangePct(calculateEnergyKWh(range, 1), scenario);
-    const headroomPct = action === 'charge' ? socMax - socPct : socPct - socMin;
-    const powerSteps = Math.min(solvedPowerKW, headroomPct / pctPerKW) * POWER_STEPS_PER_KW;
-    // toFixed keeps a solver result such as 4.9999999999 kW from rounding down.
-    const powerKW = Math.floor(Number(powerSteps.toFixed(6))) / POWER_STEPS_PER_KW;
-    if (powerKW * pctPerKW >= MIN_SLOT_SOC_CHANGE_PCT) {
-      const [start, end] = [range.startMs, range.endMs].map(toIsoString);
-      slots.push({ start, end, action, powerKW });
+  for (const draft of drafts) {
+    const { action, startMs, endMs, periods } = draft;
+    const socPct = forecastSocAt(scenario, slots, startMs);
+    const targetSocPct = periods.at(-1).endSocPct;
+
+    const powerKW = selectPowerKW(draft, { socPct, targetSocPct }, scenario);
+    if (sumEnergyKWh(applyPower(draft, powerKW)) >= minEnergyKWh) {
+      slots.push({ start: toIsoString(startMs), end: toIsoString(endMs), action, powerKW });
     }
   }
   return slots;
@@ -81,13 +99,14 @@ function listReserveShortfalls(scenario, slots) {
   const { reserves, range } = scenario;
   return reserves
     .filter(({ startMs }) => range.startMs < startMs && startMs <= range.endMs)
-    .map(({ startMs, endMs, targetSocPct }) => ({
+    .map(reserve => ({ ...reserve, socPct: forecastSocAt(scenario, slots, reserve.startMs) }))
+    .filter(({ socPct, targetSocPct }) => targetSocPct - socPct > MAX_UNREPORTED_SHORTFALL_PCT)
+    .map(({ startMs, endMs, targetSocPct, socPct }) => ({
       start: toIsoString(startMs),
       end: toIsoString(endMs),
       targetSocPct,
-      socPct: Math.round(forecastSocAt(scenario, slots, startMs)),
-    }))
-    .filter(({ socPct, targetSocPct }) => targetSocPct - socPct > MIN_SLOT_SOC_CHANGE_PCT);
+      socPct: Math.round(socPct),
+    }));
 }
 
 /**
@@ -107,12 +126,18 @@ export async function optimisePlan(inputs) {
     range: { startMs: nowMs, endMs: getPlanEndMs(prices) },
   };
 
-  const slots = roundSlots(mergeIntoSlots(await solvePeriods(scenario)), scenario);
+  const bareSlots = toSlots(mergeIntoDrafts(await solvePeriods(scenario), site), scenario);
+  const forecast = forecastPlan(scenario, bareSlots, scenario.range.endMs);
+  const slots = bareSlots.map(slot => ({
+    ...slot,
+    planReason: explainSlot(slot, { slots: bareSlots, forecast, scenario }),
+    expectedFlows: listExpectedFlows(forecast, slot),
+  }));
 
   return {
-    slots: slots.map(slot => ({ ...slot, planReason: explainSlot(slot, slots, scenario) })),
+    slots,
     savingUah: calculateSaving(slots, prices),
-    socCurve: forecastSocCurve(scenario, slots),
+    socCurve: toSocCurve(forecast),
     reserveShortfalls: listReserveShortfalls(scenario, slots),
   };
 }

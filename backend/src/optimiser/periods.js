@@ -64,9 +64,9 @@ function toPeriod(steps, { prices, planStartMs }) {
   };
 }
 
-/** Levels a limit that follows the hourly load, so that one slot can span several hours. */
-function levelLimits(periods, action) {
-  const listLimitsKW = run => run.map(period => period.limitsKW[action]);
+/** Levels an import limit that follows the hourly load, so that one charge can span several hours. */
+function levelChargeLimits(periods) {
+  const listLimitsKW = run => run.map(period => period.limitsKW.charge);
   const canJoin = (run, period) => {
     const limitsKW = listLimitsKW([...run, period]);
     return (
@@ -78,7 +78,7 @@ function levelLimits(periods, action) {
   };
   return groupConsecutive(periods, canJoin).flatMap(run => {
     const limitKW = Math.min(...listLimitsKW(run));
-    return run.map(period => ({ ...period, limitsKW: { ...period.limitsKW, [action]: limitKW } }));
+    return run.map(period => ({ ...period, limitsKW: { ...period.limitsKW, charge: limitKW } }));
   });
 }
 
@@ -103,5 +103,5 @@ export function listPeriods(scenario, planStartMs) {
   const periods = groupConsecutive(steps, canJoin).map(run =>
     toPeriod(run, { prices: scenario.prices, planStartMs }),
   );
-  return levelLimits(levelLimits(periods, 'charge'), 'discharge');
+  return levelChargeLimits(periods);
 }

@@ -1,16 +1,17 @@
-import { calculateEnergyKWh } from '@komora/domain/batteryEstimates';
 import { MAX_SLOT_DURATION_MS, MIN_SLOT_DURATION_MS, QUARTER_HOUR_MS } from '@komora/domain/slots';
-import { getOverlapMs } from '@komora/domain/time';
 
 import { groupConsecutive } from './periods.js';
+import { applyPower, findPowerKW, sumEnergyKWh } from './slotPower.js';
 
 const SOLVER_TOLERANCE = 1e-6;
 
-// The part of a slot's energy value that may be given up to have one slot instead of two.
+// The part of a slot's energy value that may be given up to have one slot instead of two. It is
+// higher where the energy depends on the load, which the profile predicts only roughly.
 const MAX_MERGE_LOSS_RATIO = 0.005;
+const MAX_LOAD_FOLLOWING_LOSS_RATIO = 0.03;
 
-function sumValues(items, getValue) {
-  return items.reduce((total, item) => total + getValue(item), 0);
+function sumValueUah(periods) {
+  return periods.reduce((total, period) => total + period.energyKWh * period.priceUahPerKWh, 0);
 }
 
 /** Lists the valid slot ranges that `run` gives when quarter hours are cut from its outer periods. */
@@ -29,40 +30,48 @@ function listCandidateRanges(run) {
 }
 
 /**
- * Returns the best slot of constant power that moves the energy of `run`, or null if each one
- * breaks a power limit or loses too much.
+ * Returns the best draft that moves the energy of `periods`, or null if each one breaks a power
+ * limit or loses too much.
  */
-function fitSlot(run) {
-  const { action } = run[0];
-  const energyKWh = sumValues(run, period => period.energyKWh);
-  const valueUah = sumValues(run, period => period.energyKWh * period.priceUahPerKWh);
-  const limitKW = Math.min(...run.map(period => period.limitsKW[action]));
-  let bestSlot = null;
-  let maxLossUah = MAX_MERGE_LOSS_RATIO * Math.abs(valueUah) + SOLVER_TOLERANCE;
+function fitDraft(periods, { exportAllowed }) {
+  const { action } = periods[0];
+  const followsLoad = action === 'discharge' && !exportAllowed;
+  const energyKWh = sumEnergyKWh(periods);
+  const valueUah = sumValueUah(periods);
+  const maxLossRatio = followsLoad ? MAX_LOAD_FOLLOWING_LOSS_RATIO : MAX_MERGE_LOSS_RATIO;
+  let maxLossUah = maxLossRatio * Math.abs(valueUah) + SOLVER_TOLERANCE;
+  let bestDraft = null;
 
-  for (const range of listCandidateRanges(run)) {
-    const powerKW = energyKWh / calculateEnergyKWh(range, 1);
-    const meanPrice =
-      sumValues(run, period => getOverlapMs(period, range) * period.priceUahPerKWh) /
-      (range.endMs - range.startMs);
-    const lossUah = (energyKWh * meanPrice - valueUah) * (action === 'charge' ? 1 : -1);
-    if (powerKW <= limitKW + SOLVER_TOLERANCE && lossUah < maxLossUah) {
-      bestSlot = { ...range, action, powerKW };
+  for (const range of listCandidateRanges(periods)) {
+    const draft = { ...range, action, followsLoad, periods };
+    const result = applyPower(draft, findPowerKW(draft, energyKWh));
+    const lossUah = (sumValueUah(result) - valueUah) * (action === 'charge' ? 1 : -1);
+    if (sumEnergyKWh(result) > energyKWh - SOLVER_TOLERANCE && lossUah < maxLossUah) {
+      bestDraft = draft;
       // Longer ranges come first, and win ties because a lower power wears the battery less.
       maxLossUah = lossUah - SOLVER_TOLERANCE;
     }
   }
-  return bestSlot;
+  return bestDraft;
 }
 
-/** Merges the solved periods outside fixed slots into a few `{startMs, endMs, action, powerKW}`. */
-export function mergeIntoSlots(periods) {
+/** Covers `run` with drafts, each of as many periods as it can take. */
+function splitIntoDrafts(run, site) {
+  for (let periodCount = run.length; periodCount > 0; periodCount -= 1) {
+    const draft = fitDraft(run.slice(0, periodCount), site);
+    if (draft) {
+      return [draft, ...splitIntoDrafts(run.slice(periodCount), site)];
+    }
+  }
+  return [];
+}
+
+/** Merges the solved periods outside fixed slots into a few drafts, as in slotPower.js. */
+export function mergeIntoDrafts(periods, site) {
   const tradingPeriods = periods.filter(
     period => !period.slot && period.energyKWh > SOLVER_TOLERANCE,
   );
   const canJoin = (run, period) =>
-    period.action === run[0].action &&
-    period.startMs === run.at(-1).endMs &&
-    fitSlot([...run, period]) !== null;
-  return groupConsecutive(tradingPeriods, canJoin).flatMap(run => fitSlot(run) ?? []);
+    period.action === run[0].action && period.startMs === run.at(-1).endMs;
+  return groupConsecutive(tradingPeriods, canJoin).flatMap(run => splitIntoDrafts(run, site));
 }

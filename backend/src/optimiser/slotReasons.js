@@ -1,11 +1,9 @@
 import { calculateMeanPrice } from '@komora/domain/prices';
 import { toIsoString, toRange } from '@komora/domain/time';
 
-import { forecastSocAt } from './planForecast.js';
-
-function explainCharge(slot, slots, scenario) {
+function explainCharge(slot, { slots, forecast, scenario }) {
   const { startMs } = toRange(slot);
-  const socPct = Math.round(forecastSocAt(scenario, slots, startMs));
+  const socPct = Math.round(forecast.find(step => step.startMs === startMs).startSocPct);
   const nextDischarge = slots.find(
     ({ action, start }) => action === 'discharge' && start > slot.start,
   );
@@ -27,10 +25,10 @@ function explainCharge(slot, slots, scenario) {
   return { code: nextDischarge ? 'LOW_PRICE' : 'RESTORE_CHARGE' };
 }
 
-/** Returns why the plan holds `slot` as `{code, params}`, for the app to put into words. */
-export function explainSlot(slot, slots, scenario) {
+/** Returns why `plan` holds `slot` as `{code, params}`, for the app to put into words. */
+export function explainSlot(slot, plan) {
   const { code, ...params } =
-    slot.action === 'charge' ? explainCharge(slot, slots, scenario) : { code: 'HIGH_PRICE' };
-  const priceUahPerKWh = calculateMeanPrice(scenario.prices, toRange(slot));
+    slot.action === 'charge' ? explainCharge(slot, plan) : { code: 'HIGH_PRICE' };
+  const priceUahPerKWh = calculateMeanPrice(plan.scenario.prices, toRange(slot));
   return { code, params: { ...params, priceUahPerKWh } };
 }

@@ -1,13 +1,13 @@
 import {
   calculateEnergyKWh,
   estimateChargePowerKW,
+  estimateDischargePowerKW,
   listLoadIntervals,
   toChargedPct,
   toDischargedPct,
 } from '@komora/domain/batteryEstimates';
 import { listWindowsInRange } from '@komora/domain/outageWindows';
 import { QUARTER_HOUR_MS, ceilToQuarterHour } from '@komora/domain/slots';
-import { validateActionTemperature } from '@komora/domain/temperature';
 
 import { getExpectedLoadKW } from './planForecast.js';
 
@@ -21,13 +21,6 @@ function splitRange(range, periods) {
     .filter(startMs => range.startMs <= startMs && startMs < range.endMs)
     .sort((first, second) => first - second);
   return startsMs.map((startMs, index) => ({ startMs, endMs: startsMs[index + 1] ?? range.endMs }));
-}
-
-function estimateDischargePowerKW({ site, telemetry }, loadKW) {
-  if (validateActionTemperature('discharge', telemetry, site.temperatureThresholds)) {
-    return 0;
-  }
-  return Math.min(site.maxPowerKW, site.exportAllowed ? Infinity : loadKW);
 }
 
 /** Returns the most SOC that `step` can take while a recharge is due; negative if it adds SOC. */
@@ -45,12 +38,13 @@ function estimateDrainPct(step, battery) {
  * outage began with, at least `socMin`.
  */
 function markUnavailableSteps(steps, battery) {
-  const { socPct, socMin, socMax } = battery.telemetry;
-  let deficitPct = Math.max(0, socMin - socPct);
-  let isRechargeDue = false;
+  const { socPct, socMin, socMax, rechargeSocPct } = battery.telemetry;
+  // No slot is chosen yet, so a battery below socMin is assumed to stay there until an outage.
+  let deficitPct = Math.max(0, (rechargeSocPct ?? socMin) - socPct);
+  let isRechargeDue = rechargeSocPct != null;
   return steps.map(step => {
     isRechargeDue = step.isOutage || (isRechargeDue && deficitPct > 0);
-    if (isRechargeDue || deficitPct > 0) {
+    if (isRechargeDue) {
       deficitPct = Math.min(socMax, Math.max(0, deficitPct + estimateDrainPct(step, battery)));
     }
     return { ...step, isUnavailable: step.isOutage || (isRechargeDue && !step.slot) };

@@ -6,6 +6,7 @@ import { isSlotActive } from '@komora/domain/slots';
 import { isSiteOnline } from '@komora/domain/telemetry';
 import { HOUR_MS, toIsoString } from '@komora/domain/time';
 import { getPlanEndMs, getPlanStartMs, optimisePlan } from './optimisePlan.js';
+import { canForecastSoc } from './planForecast.js';
 
 // Part of the fingerprint: raising it makes every stored plan stale.
 const PLAN_FORMAT_VERSION = 1;
@@ -46,7 +47,7 @@ export function findUnavailableReason({ telemetry, prices, nowMs }) {
   if (!isSiteOnline(telemetry, nowMs)) {
     return 'SITE_OFFLINE';
   }
-  if ([telemetry.socPct, telemetry.socMin, telemetry.socMax].includes(null)) {
+  if (!canForecastSoc(telemetry)) {
     return 'SOC_UNKNOWN';
   }
   return getPlanEndMs(prices) > getPlanStartMs(nowMs) ? null : 'PRICES_UNPUBLISHED';

@@ -1,6 +1,7 @@
 const SLOT_COLUMNS = `
   id, site_id AS "siteId", starts_at AS start, ends_at AS end, action, power_kw AS "powerKW",
-  origin, status, energy_kwh AS "energyKWh", result_code AS message, plan_reason AS "planReason"`;
+  origin, status, energy_kwh AS "energyKWh", result_code AS message, plan_reason AS "planReason",
+  expected_flows AS "expectedFlows"`;
 
 export async function listSlots(db, { siteId, endsAfterMs }) {
   const { rows } = await db.query(
@@ -24,6 +25,12 @@ export async function insertSlot(db, slot) {
 
 export async function updateSlotEnd(db, { slotId, end }) {
   await db.query('UPDATE slots SET ends_at = $2 WHERE id = $1', [slotId, end]);
+}
+
+export async function updateExpectedFlows(db, { id, expectedFlows }) {
+  // pg would send an array as a PostgreSQL array, not as JSON.
+  const flowsJson = JSON.stringify(expectedFlows);
+  await db.query('UPDATE slots SET expected_flows = $2 WHERE id = $1', [id, flowsJson]);
 }
 
 /** Returns the deleted slots. */

@@ -15,7 +15,7 @@ import { enqueueReplan } from '../repositories/jobRepository.js';
 import { lockSite } from '../repositories/siteRepository.js';
 import * as slotRepository from '../repositories/slotRepository.js';
 import { getSite } from './siteService.js';
-import { getLatestTelemetry } from './telemetryService.js';
+import { loadForecastInputs, refreshExpectedFlows } from './slotForecastService.js';
 
 /** Returns the slots that end today or later. */
 export async function listSlots(context, { siteId }) {
@@ -27,29 +27,30 @@ export async function listSlots(context, { siteId }) {
 /** Returns the `slots` section of the gateway's configuration. */
 export async function listGatewaySlots({ pool, clock }, { siteId }) {
   const slots = await slotRepository.listSlots(pool, { siteId, endsAfterMs: clock.now() });
-  return slots
-    .filter(isSlotActive)
-    .map(({ id, start, end, action, powerKW, origin }) => ({
-      id,
-      start,
-      end,
-      action,
-      powerKW,
-      origin,
-    }));
+  return slots.filter(isSlotActive).map(({ id, start, end, action, powerKW, origin }) => ({
+    id,
+    start,
+    end,
+    action,
+    powerKW,
+    origin,
+  }));
 }
 
-/** Runs `applyChange(db, {site, nowMs})` under the site's lock, then informs gateway and optimiser. */
+/**
+ * Runs `applyChange(db, {site, nowMs})` under the site's lock, then informs gateway and optimiser.
+ * Returns the slot that `applyChange` returns.
+ */
 async function changeSlots(context, siteId, applyChange) {
-  const site = await getSite(context, { siteId });
-  const { mode } = await getLatestTelemetry(context, { siteId });
-  assertNoViolation(validateScheduleMode(mode));
+  const inputs = await loadForecastInputs(context, { siteId });
+  assertNoViolation(validateScheduleMode(inputs.telemetry.mode));
   return withTransaction(context.pool, async db => {
     await lockSite(db, { siteId });
-    const result = await applyChange(db, { site, nowMs: context.clock.now() });
+    const slot = await applyChange(db, { site: inputs.site, nowMs: context.clock.now() });
+    const forecastSlots = await refreshExpectedFlows(db, inputs);
     await bumpGatewayConfig(db, [siteId]);
     await enqueueReplan(db, siteId);
-    return result;
+    return forecastSlots.find(({ id }) => id === slot.id) ?? slot;
   });
 }
 

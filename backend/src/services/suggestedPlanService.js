@@ -14,22 +14,32 @@ import { findSite, lockSite } from '../repositories/siteRepository.js';
 import * as slotRepository from '../repositories/slotRepository.js';
 import * as planRepository from '../repositories/suggestedPlanRepository.js';
 import { listPrices } from './priceService.js';
-import { getGatewayOutages } from './siteOutageService.js';
-import { getSite } from './siteService.js';
-import { getLatestTelemetry } from './telemetryService.js';
+import { loadForecastInputs, refreshExpectedFlows } from './slotForecastService.js';
 
-async function loadPlanInputs(context, site) {
-  const { pool, clock, config } = context;
-  const nowMs = clock.now();
+async function loadPlanInputs(context, { siteId }) {
+  const inputs = await loadForecastInputs(context, { siteId });
   return {
-    site,
-    telemetry: await getLatestTelemetry(context, { siteId: site.id }),
-    prices: await listPrices(context, { zone: site.priceZone }),
-    slots: await slotRepository.listSlots(pool, { siteId: site.id, endsAfterMs: nowMs }),
-    outages: await getGatewayOutages(context, { site }),
-    wearCostUahPerKWh: config.batteryWearCostUahPerKWh,
-    nowMs,
+    ...inputs,
+    prices: await listPrices(context, { zone: inputs.site.priceZone }),
+    slots: await slotRepository.listSlots(context.pool, { siteId, endsAfterMs: inputs.nowMs }),
+    wearCostUahPerKWh: context.config.batteryWearCostUahPerKWh,
   };
+}
+
+async function replaceOptimiserSlots(db, plan, inputs) {
+  const siteId = inputs.site.id;
+  const slotIds = listReplaceableSlots(inputs).map(({ id }) => id);
+  await slotRepository.deleteSlots(db, { siteId, slotIds });
+  if (plan.shortenedSlot) {
+    await slotRepository.updateSlotEnd(db, plan.shortenedSlot);
+  }
+  // These slots keep the flows of the plan, so the schedule shows the saving that was accepted.
+  for (const { expectedFlows, ...slot } of plan.slots) {
+    const { id } = await slotRepository.insertSlot(db, { ...slot, siteId, origin: 'optimiser' });
+    await slotRepository.updateExpectedFlows(db, { id, expectedFlows });
+  }
+  await refreshExpectedFlows(db, inputs, { origin: 'user' });
+  await bumpGatewayConfig(db, [siteId]);
 }
 
 /** Puts the slots of `plan` into the schedule. Returns false, changing nothing, if it is stale. */
@@ -41,15 +51,7 @@ function applyPlan(pool, plan, inputs) {
     const slots = await slotRepository.listSlots(db, { siteId, endsAfterMs: inputs.nowMs });
     const suggestion = describeSuggestion(plan, { ...inputs, slots });
     if (suggestion.plan?.isAccepted === false) {
-      const slotIds = listReplaceableSlots({ ...inputs, slots }).map(({ id }) => id);
-      await slotRepository.deleteSlots(db, { siteId, slotIds });
-      if (plan.shortenedSlot) {
-        await slotRepository.updateSlotEnd(db, plan.shortenedSlot);
-      }
-      for (const slot of plan.slots) {
-        await slotRepository.insertSlot(db, { ...slot, siteId, origin: 'optimiser' });
-      }
-      await bumpGatewayConfig(db, [siteId]);
+      await replaceOptimiserSlots(db, plan, { ...inputs, slots });
     }
     return suggestion.status === 'ready';
   });
@@ -57,7 +59,7 @@ function applyPlan(pool, plan, inputs) {
 
 /** Returns the API's Suggestion. The solver never runs here: a stale plan is left to the job. */
 export async function getSuggestion(context, { siteId }) {
-  const inputs = await loadPlanInputs(context, await getSite(context, { siteId }));
+  const inputs = await loadPlanInputs(context, { siteId });
   const plan = await planRepository.findSuggestedPlan(context.pool, { siteId });
   const suggestion = describeSuggestion(plan, inputs);
   if (suggestion.status === 'pending') {
@@ -67,7 +69,7 @@ export async function getSuggestion(context, { siteId }) {
 }
 
 export async function acceptPlan(context, { siteId, planId }) {
-  const inputs = await loadPlanInputs(context, await getSite(context, { siteId }));
+  const inputs = await loadPlanInputs(context, { siteId });
   assertNoViolation(validateScheduleMode(inputs.telemetry.mode));
   const plan = await planRepository.findSuggestedPlan(context.pool, { siteId });
   if (plan?.id !== planId || !(await applyPlan(context.pool, plan, inputs))) {
@@ -76,21 +78,34 @@ export async function acceptPlan(context, { siteId, planId }) {
   }
 }
 
+/** Returns a new plan. What made the old one stale has also outdated the slots' expected energy. */
+async function recalculatePlan(pool, inputs) {
+  await withTransaction(pool, async db => {
+    await lockSite(db, { siteId: inputs.site.id });
+    await refreshExpectedFlows(db, inputs);
+  });
+  return createPlan(inputs);
+}
+
+function canAcceptAutomatically({ site, telemetry }) {
+  return site.autoAcceptPlan && !validateScheduleMode(telemetry.mode);
+}
+
 /** Recalculates the site's plan if it is stale, and accepts it if the site does so automatically. */
 export async function replanSite(context, { siteId }) {
-  const site = await findSite(context.pool, { siteId });
-  const inputs = site && (await loadPlanInputs(context, site));
+  const { pool } = context;
+  const inputs = (await findSite(pool, { siteId })) && (await loadPlanInputs(context, { siteId }));
   if (!inputs || findUnavailableReason(inputs)) {
     return;
   }
   // A current plan keeps its id, because a user may be about to accept it.
-  const storedPlan = await planRepository.findSuggestedPlan(context.pool, { siteId });
-  const plan = isPlanCurrent(storedPlan, inputs) ? storedPlan : await createPlan(inputs);
-  if (site.autoAcceptPlan && !validateScheduleMode(inputs.telemetry.mode)) {
+  const storedPlan = await planRepository.findSuggestedPlan(pool, { siteId });
+  const plan = isPlanCurrent(storedPlan, inputs) ? storedPlan : await recalculatePlan(pool, inputs);
+  if (canAcceptAutomatically(inputs)) {
     // A change during the solve has queued another job, whose plan this one must not overwrite.
-    await applyPlan(context.pool, plan, await loadPlanInputs(context, site));
+    await applyPlan(pool, plan, await loadPlanInputs(context, { siteId }));
   }
-  await planRepository.saveSuggestedPlan(context.pool, { siteId, plan });
+  await planRepository.saveSuggestedPlan(pool, { siteId, plan });
 }
 
 /** Moves the horizon of automatic plans forward and corrects them for the measured SOC. */
