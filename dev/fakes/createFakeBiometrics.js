@@ -11,7 +11,6 @@ export function createFakeBiometrics({ sensorType: initialSensorType = 'fingerpr
   }
 
   return {
-    isPasscodeSupported: true,
     getSensorType: async () => sensorType,
     createKey: async () => {},
     deleteKey: async () => {},

@@ -9,9 +9,13 @@ function parseXml(relativePath) {
   return parser.parse(readProjectFile(`${MAIN_DIRECTORY}/${relativePath}`));
 }
 
+function readKotlinClass(className) {
+  return readProjectFile(`${MAIN_DIRECTORY}/java/ua/komora/app/${className}.kt`);
+}
+
 const { manifest } = parseXml('AndroidManifest.xml');
 const appGradle = readProjectFile('android/app/build.gradle');
-const mainActivity = readProjectFile(`${MAIN_DIRECTORY}/java/ua/komora/app/MainActivity.kt`);
+const mainActivity = readKotlinClass('MainActivity');
 
 function parseApplicationResource(attribute) {
   return parseXml(`${manifest.application[attribute].replace('@', 'res/')}.xml`);
@@ -89,5 +93,24 @@ describe('MainActivity', () => {
 
   it('starts the component that app.json names', () => {
     expect(mainActivity).toContain(`getMainComponentName(): String = "${appName}"`);
+  });
+});
+
+describe.each([
+  ['ElapsedClock', 'getElapsedMs'],
+  ['PasscodePrompt', 'confirmPasscode'],
+])('native module %s', (moduleName, methodName) => {
+  const source = readKotlinClass(`${moduleName}Module`);
+
+  it('has the name that JavaScript looks up', () => {
+    expect(source).toContain(`const val NAME = "${moduleName}"`);
+  });
+
+  it(`exports ${methodName}`, () => {
+    expect(source).toMatch(new RegExp(`@ReactMethod.*\\s+fun ${methodName}\\(`));
+  });
+
+  it('is listed in the package', () => {
+    expect(readKotlinClass('KomoraPackage')).toContain(`describeModule(${moduleName}Module.NAME`);
   });
 });

@@ -1,13 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { sitesResource } from '../store/resources/siteResources';
-import {
-  lockRequested,
-  selectIsCovered,
-  selectIsLocked,
-  selectIsLockOfferDue,
-} from '../store/slices/lockSlice';
+import { lockRequested, selectIsLocked, selectIsLockOfferDue } from '../store/slices/lockSlice';
 import useConnection from './useConnection';
+import useIsCovered from './useIsCovered';
 
 export default function useAccessGate() {
   const dispatch = useDispatch();
@@ -27,7 +23,7 @@ export default function useAccessGate() {
 
   return {
     isLocked: useSelector(selectIsLocked),
-    isCovered: useSelector(selectIsCovered),
+    isCovered: useIsCovered(),
     isLockOfferDue: useSelector(selectIsLockOfferDue),
     hasPinMismatch: connectionStatus === 'pinMismatch' && !isMismatchDismissed,
     dismissPinMismatch: () => setIsMismatchDismissed(true),

@@ -30,16 +30,36 @@ const ROUTES_WITH_SITE = {
   ...ACCOUNT_ROUTES,
 };
 
-export default function SignedInNavigator() {
+// From iOS 26 a swipe anywhere goes back by default, which competes with sliders and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+/** A new container would apply a nested navigator's `screen` parameter again, over its state. */
+function omitNestedParams(state) {
+  const routes = state.routes.map(route => (route.state ? { ...route, params: undefined } : route));
+  return { ...state, routes };
+}
+
+/** `savedNavigationRef` holds `{siteId, state}`, from which a remount on the same site continues. */
+export default function SignedInNavigator({ savedNavigationRef }) {
   const { dark, colors } = useTheme();
   const navigationTheme = useMemo(() => ({ ...DefaultTheme, dark, colors }), [dark, colors]);
   const site = useSite();
+  const savedNavigation = savedNavigationRef.current;
   useForegroundPolling();
+
+  function saveNavigation(state) {
+    savedNavigationRef.current = { siteId: site?.id, state: state && omitNestedParams(state) };
+  }
 
   return (
     // The key remounts every screen on a site switch, so no draft or sheet carries over.
-    <NavigationContainer key={site?.id} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      key={site?.id}
+      theme={navigationTheme}
+      initialState={savedNavigation?.siteId === site?.id ? savedNavigation?.state : undefined}
+      onStateChange={saveNavigation}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {Object.entries(site ? ROUTES_WITH_SITE : ROUTES_WITHOUT_SITE).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

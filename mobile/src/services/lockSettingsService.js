@@ -1,9 +1,10 @@
-import { boolean, number, object } from 'yup';
+import { boolean, number, object, string } from 'yup';
 import { createSecureRecord } from '../utils/createSecureRecord';
 
 export const DEFAULT_LOCK_SETTINGS = { isEnabled: false, wasOffered: false, failureCount: 0 };
 
 const lockSettingsSchema = object({
+  userId: string().required(),
   isEnabled: boolean().required(),
   wasOffered: boolean().required(),
   failureCount: number().integer().min(0).required(),
@@ -19,4 +20,8 @@ export function readLockSettings(secureStorage) {
 
 export function writeLockSettings(secureStorage, lockSettings) {
   return createLockRecord(secureStorage).write(lockSettings);
+}
+
+export function eraseLockSettings(secureStorage) {
+  return createLockRecord(secureStorage).remove();
 }

@@ -85,6 +85,27 @@ describe('with the lock enabled', () => {
     expect(screen.getByText('50%')).toBeOnTheScreen();
   });
 
+  it('returns to the open screen after unlocking', async () => {
+    await pressByRole('button', 'Settings');
+    platform.biometrics.setOutcome('success');
+
+    await lockApp();
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('returns to the open tab, not to that of an earlier notification', async () => {
+    const { localNotifications } = platform;
+    await localNotifications.display({ id: 'summary', data: { target: 'alerts' } });
+    act(() => localNotifications.tapNotification('summary'));
+    await pressByRole('tab', /Control/);
+    platform.biometrics.setOutcome('success');
+
+    await lockApp();
+
+    expect(screen.getByRole('tab', { name: /Control/ })).toBeSelected();
+  });
+
   it('locks a launch that reuses the running process', async () => {
     screen.unmount();
 

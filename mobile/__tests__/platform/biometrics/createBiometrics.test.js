@@ -2,6 +2,7 @@ import {
   buildNativeError,
   nativeBiometrics,
   nativeKeychain,
+  nativePasscodePrompt,
   resetSecurityModules,
   setOperatingSystem,
 } from '../../support/native/securityModules';
@@ -131,14 +132,25 @@ describe('biometrics on Android', () => {
 
     expect(await createBiometrics().verifyBiometrics(LABELS)).toBe('enrollmentChanged');
   });
+});
+
+describe('passcode prompt on Android 10', () => {
+  beforeEach(() => setOperatingSystem('android', 29));
 
   it.each([
-    [29, false],
-    [30, true],
-  ])('at API level %d, isPasscodeSupported is %s', (apiLevel, expected) => {
-    setOperatingSystem('android', apiLevel);
+    [true, 'success'],
+    [false, 'cancelled'],
+  ])('maps the result %s of the keyguard to %s', async (isConfirmed, expectedOutcome) => {
+    nativePasscodePrompt.confirmPasscode.mockResolvedValue(isConfirmed);
 
-    expect(createBiometrics().isPasscodeSupported).toBe(expected);
+    expect(await createBiometrics().verifyPasscode(LABELS)).toBe(expectedOutcome);
+  });
+
+  it('maps a rejection to failed', async () => {
+    const rejection = buildNativeError('E_PASSCODE_UNAVAILABLE', '');
+    nativePasscodePrompt.confirmPasscode.mockRejectedValue(rejection);
+
+    expect(await createBiometrics().verifyPasscode(LABELS)).toBe('failed');
   });
 });
 

@@ -4,7 +4,7 @@ import {
   unlockWithBiometrics,
   unlockWithPasscode,
 } from '../../../src/store/thunks/lockPromptThunks';
-import { signIn } from '../../../src/store/thunks/sessionThunks';
+import { signIn, signOut } from '../../../src/store/thunks/sessionThunks';
 import { CREDENTIALS, flushPromises, startSignedInRuntime } from '../../support/startRuntime';
 
 let app;
@@ -150,6 +150,18 @@ describe('while locked', () => {
     await app.runThunk(signIn(CREDENTIALS));
 
     expect(getLock().settings.isEnabled).toBe(false);
+  });
+
+  it('keeps the lock enabled when the session expires during the prompt', async () => {
+    app.biometrics.verifyBiometrics = () =>
+      new Promise(resolve => setTimeout(resolve, 500, 'failed'));
+    app.runThunk(unlockWithBiometrics());
+    await app.runThunk(signOut({ reason: 'sessionExpired' }));
+    await jest.advanceTimersByTimeAsync(500);
+
+    await app.runThunk(signIn(CREDENTIALS));
+
+    expect(getLock().settings.isEnabled).toBe(true);
   });
 
   it('unlocks with the passcode after a biometric prompt', async () => {

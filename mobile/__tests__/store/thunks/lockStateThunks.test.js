@@ -76,6 +76,15 @@ describe('with the lock enabled', () => {
 
     expect(app.getState().lock).toMatchObject({ isLocked: false, settings: { isEnabled: true } });
   });
+
+  it('is disabled and offered again when another user signs in', async () => {
+    await app.runThunk(signOut());
+    app.server.routes['GET /me'] = { id: 'user-2', email: 'viewer@example.com' };
+
+    await app.runThunk(signIn(CREDENTIALS));
+
+    expect(app.getState().lock.settings).toMatchObject({ isEnabled: false, wasOffered: false });
+  });
 });
 
 describe('with the lock disabled', () => {

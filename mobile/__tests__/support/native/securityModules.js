@@ -72,6 +72,7 @@ function createSentryMethods() {
 
 export const nativeKeychain = {};
 export const nativeBiometrics = {};
+export const nativePasscodePrompt = {};
 export const nativePinning = {};
 export const nativeSentry = {};
 
@@ -79,6 +80,7 @@ export const nativeSentry = {};
 export function resetSecurityModules() {
   Object.assign(nativeKeychain, createKeychainMethods());
   Object.assign(nativeBiometrics, createBiometricsMethods());
+  Object.assign(nativePasscodePrompt, { confirmPasscode: jest.fn(async () => true) });
   Object.assign(nativePinning, createPinningMethods());
   Object.assign(nativeSentry, createSentryMethods());
 }
@@ -94,6 +96,7 @@ resetSecurityModules();
 Object.assign(NativeModules, {
   RNKeychainManager: nativeKeychain,
   ReactNativeBiometrics: nativeBiometrics,
+  PasscodePrompt: nativePasscodePrompt,
   SslPublicKeyPinning: nativePinning,
   RNSentry: nativeSentry,
 });

@@ -6,7 +6,6 @@ const lockSlice = createSlice({
   initialState: {
     settings: DEFAULT_LOCK_SETTINGS,
     sensorType: null,
-    isPasscodeSupported: false,
     isLocked: false,
     // A reading of the monotonic clock; null in the foreground.
     backgroundedAtMs: null,
@@ -18,9 +17,8 @@ const lockSlice = createSlice({
     lockSettingsChanged(state, { payload }) {
       state.settings = payload;
     },
-    biometricsDetected(state, { payload }) {
-      state.sensorType = payload.sensorType;
-      state.isPasscodeSupported = payload.isPasscodeSupported;
+    biometricsDetected(state, { payload: sensorType }) {
+      state.sensorType = sensorType;
     },
     lockRequested(state) {
       state.isLocked = state.settings.isEnabled;
@@ -49,7 +47,7 @@ const lockSlice = createSlice({
   selectors: {
     // The passcode prompt also accepts a newly enrolled biometric, so a biometric prompt must
     // first have shown that the enrollment is unchanged.
-    selectCanUsePasscode: state => state.isPasscodeSupported && state.lastOutcome !== null,
+    selectCanUsePasscode: state => state.lastOutcome !== null,
     selectIsLocked: state => state.isLocked,
     // Keeps the first frame after a resume blank until the lock has been decided.
     selectIsCovered: state => state.settings.isEnabled && state.backgroundedAtMs !== null,

@@ -1,5 +1,6 @@
 import { MAX_UNLOCK_FAILURES } from '../../config/lockPolicy';
 import { waitForAppState } from '../../utils/waitForAppState';
+import { selectIsSignedIn } from '../selectors/sessionSelectors';
 import {
   promptClosed,
   promptOpened,
@@ -31,18 +32,21 @@ function createPromptThunk(runPrompt) {
   };
 }
 
-function removeLock() {
+function removeLock(userId) {
   return async (dispatch, _getState, { biometrics }) => {
-    await dispatch(saveLockSettings({ isEnabled: false, wasOffered: true, failureCount: 0 }));
+    await dispatch(
+      saveLockSettings({ userId, isEnabled: false, wasOffered: true, failureCount: 0 }),
+    );
     await biometrics.deleteKey();
   };
 }
 
 function handleEnrollmentChange() {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const { userId } = getState().session;
     // In this order, a process killed in between never leaves a session without its lock.
     await dispatch(signOut({ reason: 'biometricsChanged' }));
-    await dispatch(removeLock());
+    await dispatch(removeLock(userId));
   };
 }
 
@@ -60,7 +64,11 @@ function recordUnlockFailure() {
 }
 
 function handleUnlockOutcome(outcome) {
-  return async (dispatch, _getState, { appState, haptics }) => {
+  return async (dispatch, getState, { appState, haptics }) => {
+    // The server can end the session while the prompt is open.
+    if (!selectIsSignedIn(getState())) {
+      return;
+    }
     if (outcome === 'success') {
       dispatch(unlocked());
       await dispatch(saveLockSettings({ failureCount: 0 }));
@@ -113,13 +121,13 @@ export function enableLock(labels) {
 
 /** Resolves to the prompt's outcome; the lock stays enabled after a failure or a cancel. */
 export function disableLock(labels) {
-  return createPromptThunk(async (dispatch, _getState, { biometrics }) => {
+  return createPromptThunk(async (dispatch, getState, { biometrics }) => {
     let outcome = await biometrics.verifyBiometrics(labels);
-    if (outcome === 'unavailable' && biometrics.isPasscodeSupported) {
+    if (outcome === 'unavailable') {
       outcome = await biometrics.verifyPasscode(labels);
     }
     if (outcome === 'success') {
-      await dispatch(removeLock());
+      await dispatch(removeLock(getState().session.userId));
     } else if (outcome === 'enrollmentChanged') {
       await dispatch(handleEnrollmentChange());
     }

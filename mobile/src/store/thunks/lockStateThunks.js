@@ -1,5 +1,9 @@
 import { LOCK_AFTER_BACKGROUND_MS } from '../../config/lockPolicy';
-import { writeLockSettings } from '../../services/lockSettingsService';
+import {
+  DEFAULT_LOCK_SETTINGS,
+  readLockSettings,
+  writeLockSettings,
+} from '../../services/lockSettingsService';
 import {
   appBackgrounded,
   appResumed,
@@ -10,9 +14,7 @@ import {
 
 export function detectBiometrics() {
   return async (dispatch, _getState, { biometrics }) => {
-    const sensorType = await biometrics.getSensorType();
-    const { isPasscodeSupported } = biometrics;
-    dispatch(biometricsDetected({ sensorType, isPasscodeSupported }));
+    dispatch(biometricsDetected(await biometrics.getSensorType()));
   };
 }
 
@@ -22,6 +24,15 @@ export function saveLockSettings(changes) {
     const settings = { ...getState().lock.settings, ...changes };
     await writeLockSettings(secureStorage, settings);
     dispatch(lockSettingsChanged(settings));
+  };
+}
+
+/** At sign-in, keeps the stored settings only if they belong to `userId`. */
+export function initializeLockSettings(userId) {
+  return async (dispatch, _getState, { secureStorage }) => {
+    const storedSettings = await readLockSettings(secureStorage).catch(() => null);
+    const settings = storedSettings?.userId === userId ? storedSettings : DEFAULT_LOCK_SETTINGS;
+    await dispatch(saveLockSettings({ ...settings, userId, failureCount: 0 }));
   };
 }
 

@@ -1,16 +1,12 @@
 import { serializeApiError } from '../../api/ApiError';
 import { fetchAccount } from '../../services/accountService';
 import { hasInstallMarker, writeInstallMarker } from '../../services/installMarkerService';
-import {
-  DEFAULT_LOCK_SETTINGS,
-  readLockSettings,
-  writeLockSettings,
-} from '../../services/lockSettingsService';
+import { eraseLockSettings, readLockSettings } from '../../services/lockSettingsService';
 import { requestTokens, revokeRefreshToken } from '../../services/signInService';
 import { waitForAppState } from '../../utils/waitForAppState';
 import { lockRequested, lockSettingsChanged } from '../slices/lockSlice';
 import { signedIn, signedOut } from '../slices/sessionSlice';
-import { detectBiometrics, saveLockSettings } from './lockStateThunks';
+import { detectBiometrics, initializeLockSettings } from './lockStateThunks';
 
 /** Revokes ended sessions on the server. A token stays stored until its request succeeds. */
 export function sendPendingRevocations() {
@@ -37,14 +33,12 @@ export function signOut({ reason } = {}) {
 
 /** Resolves to null on success, otherwise to the serialised error. */
 export function signIn({ login, password }) {
-  return async (dispatch, _getState, extra) => {
-    const { api, config, crashReporter, secureStorage, tokenStore } = extra;
+  return async (dispatch, _getState, { api, config, crashReporter, tokenStore }) => {
     try {
       const { deviceName } = config;
       tokenStore.beginSession(await requestTokens(api, { login, password, deviceName }));
       const { id: userId } = await fetchAccount(api);
-      const storedSettings = await readLockSettings(secureStorage).catch(() => null);
-      await dispatch(saveLockSettings({ ...storedSettings, failureCount: 0 }));
+      await dispatch(initializeLockSettings(userId));
       await dispatch(detectBiometrics());
       await tokenStore.updateSession({ userId });
       dispatch(signedIn({ userId }));
@@ -67,7 +61,7 @@ async function readStoredSession({ cacheStorage, secureStorage, tokenStore }) {
   const session = await tokenStore.loadSession();
   if (!(await hasInstallMarker(cacheStorage))) {
     await tokenStore.endSession();
-    await writeLockSettings(secureStorage, DEFAULT_LOCK_SETTINGS);
+    await eraseLockSettings(secureStorage);
     await writeInstallMarker(cacheStorage);
     return null;
   }
