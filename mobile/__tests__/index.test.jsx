@@ -111,6 +111,6 @@ describe(`index.js on ${operatingSystem}, after sign-in and enabling the lock`, 
   });
 
   it('configures background fetch', () => {
-    expect(nativeFetch.configure.mock.calls[0][0]).toMatchObject({ minimumFetchInterval: 30 });
+    expect(nativeFetch.configure.mock.calls[0][0]).toMatchObject({ minimumFetchInterval: 32 });
   });
 });

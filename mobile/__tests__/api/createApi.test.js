@@ -1,8 +1,10 @@
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
+import { createFakeClock } from '@komora/dev/fakes/createFakeClock';
 import { createFakeCrashReporter } from '@komora/dev/fakes/createFakeCrashReporter';
 import { createFakeSecureStorage } from '@komora/dev/fakes/createFakeSecureStorage';
 import { createFakeTlsPinning } from '@komora/dev/fakes/createFakeTlsPinning';
+import { HOUR_MS } from '@komora/domain/time';
 import { createApi } from '../../src/api/createApi';
 import { createTokenStore } from '../../src/api/createTokenStore';
 
@@ -16,6 +18,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   server.reset();
   platform = {
+    clock: createFakeClock(),
     config: { apiUrl: 'https://api.example.com' },
     crashReporter: createFakeCrashReporter(),
     secureStorage: createFakeSecureStorage(),
@@ -96,6 +99,47 @@ describe('responses', () => {
   });
 });
 
+describe('a lost request', () => {
+  it('is not a connection failure when another request got a reply meanwhile', async () => {
+    server.onGet('/slow').reply(delayReply(10_001, 200));
+    server.onGet('/sites').reply(delayReply(5000, 200));
+
+    await settleRequest(Promise.all([api.get('/slow'), api.get('/sites')]));
+
+    expect(listeners.onConnectionFailure).not.toHaveBeenCalled();
+  });
+
+  it('is not a connection failure when it is a long poll', async () => {
+    server.onGet('/me/notifications').networkError();
+
+    await settleRequest(api.get('/me/notifications', { isLongPoll: true }));
+
+    expect(listeners.onConnectionFailure).not.toHaveBeenCalled();
+  });
+});
+
+describe('a request that was suspended with the app', () => {
+  beforeEach(() => {
+    setTimeout(() => platform.clock.advance(HOUR_MS), 100);
+  });
+
+  it('does not report its outdated Date header as the server time', async () => {
+    server.onGet('/sites').reply(delayReply(200, 200, [], { date: new Date().toUTCString() }));
+
+    await settleRequest(api.get('/sites'));
+
+    expect(listeners.onServerReply).toHaveBeenCalledWith({ serverTimeMs: null });
+  });
+
+  it('does not report its timeout as a connection failure', async () => {
+    server.onGet('/sites').reply(delayReply(10_001, 200));
+
+    await settleRequest(api.get('/sites'));
+
+    expect(listeners.onConnectionFailure).not.toHaveBeenCalled();
+  });
+});
+
 describe('pinning', () => {
   it('sends nothing until pinning is initialised', async () => {
     platform.tlsPinning.initialize = () => new Promise(() => {});
@@ -124,6 +168,15 @@ describe('pinning', () => {
     await settleRequest(api.get('/sites'));
 
     expect(listeners.onConnectionFailure).toHaveBeenCalledWith(expectedKind);
+  });
+
+  it('reports the mismatch of a long poll', async () => {
+    platform.tlsPinning.hasMismatchSince = async () => true;
+    server.onGet('/me/notifications').networkError();
+
+    await settleRequest(api.get('/me/notifications', { isLongPoll: true }));
+
+    expect(listeners.onConnectionFailure).toHaveBeenCalledWith('pinMismatch');
   });
 
   it('keeps an absolute URL on the pinned origin', async () => {

@@ -30,13 +30,13 @@ function prepareAdapter(operatingSystem, initialAppState = 'active') {
 beforeEach(() => jest.useFakeTimers());
 
 describe.each(['ios', 'android'])('background fetch on %s', operatingSystem => {
-  it('asks for a 30-minute interval that survives termination and reboot', () => {
+  it('asks for an interval just over 30 minutes that survives termination and reboot', () => {
     const { adapter, nativeFetch } = prepareAdapter(operatingSystem);
 
     adapter.start(jest.fn());
 
     expect(nativeFetch.configure).toHaveBeenCalledWith({
-      minimumFetchInterval: 30,
+      minimumFetchInterval: 32,
       stopOnTerminate: false,
       startOnBoot: true,
       enableHeadless: true,
@@ -102,13 +102,14 @@ describe('background launch', () => {
     expect(runTask).toHaveBeenCalledTimes(1);
   });
 
-  it('reschedules the Android job only once the app is opened', () => {
+  it('reschedules the Android job only once the app is opened', async () => {
     const { adapter, appState, nativeFetch } = prepareAdapter('android', 'background');
     adapter.start(jest.fn());
     expect(nativeFetch.configure).not.toHaveBeenCalled();
 
     appState.setState('active');
     appState.setState('active');
+    await jest.advanceTimersByTimeAsync(0);
 
     expect(nativeFetch.configure).toHaveBeenCalledTimes(1);
   });

@@ -46,10 +46,10 @@ describe.each(['ios', 'android'])('local notifications on %s', operatingSystem =
     ]);
   });
 
-  it('displays a notification at once when its time has passed', async () => {
+  it.each([-1, 0, 900])('displays a notification that is due in %d ms at once', async delayMs => {
     const { adapter, nativeNotifee } = launchAdapter(operatingSystem);
 
-    await adapter.schedule({ ...NOTIFICATION, fireAtMs: Date.now() });
+    await adapter.schedule({ ...NOTIFICATION, fireAtMs: Date.now() + delayMs });
 
     expect(nativeNotifee.displayNotification).toHaveBeenCalledTimes(1);
   });

@@ -52,6 +52,12 @@ describe('foreground polling', () => {
     expect(api.put.mock.calls).toEqual([['/me/installation', { token: 'installation-token' }]]);
   });
 
+  it('marks its request as a long poll, whose failure leaves the controls enabled', async () => {
+    const { api } = await startGateway();
+
+    expect(api.get.mock.lastCall[1].isLongPoll).toBe(true);
+  });
+
   it('hands each alarm to the handler once', async () => {
     const { handleMessage } = await startGateway();
     await jest.advanceTimersByTimeAsync(MINUTE_MS);

@@ -1,4 +1,5 @@
 import '../support/native/systemModules';
+import { createFakeAppState } from '@komora/dev/fakes/createFakeAppState';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, NativeModules, View } from 'react-native';
 import { setOperatingSystem } from '../support/native/securityModules';
@@ -20,12 +21,24 @@ describe.each(['ios', 'android'])('system adapters on %s', operatingSystem => {
     [{ type: 'cellular', isConnected: true, isInternetReachable: false }, true],
   ])('reports the network state %j as %s', async (nativeState, expectedIsConnected) => {
     const listener = jest.fn();
-    createConnectivity().subscribe(listener);
+    createConnectivity({ appState: createFakeAppState() }).subscribe(listener);
     await waitFor(() => expect(listener).toHaveBeenCalled());
 
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', nativeState);
 
     expect(listener).toHaveBeenLastCalledWith(expectedIsConnected);
+  });
+
+  it('reads the network state again after a resume', async () => {
+    const appState = createFakeAppState('background');
+    const listener = jest.fn();
+    createConnectivity({ appState }).subscribe(listener);
+    await waitFor(() => expect(listener).toHaveBeenCalled());
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type: 'none', isConnected: false });
+
+    appState.setState('active');
+
+    await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
   });
 
   it.each([

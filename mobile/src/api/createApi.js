@@ -77,7 +77,8 @@ export function createApi({ platform, tokenStore, onSessionExpired, ...connectio
   }
 
   return {
-    get: (url, { params, signal } = {}) => executeRequest({ method: 'get', url, params, signal }),
+    get: (url, { params, signal, isLongPoll } = {}) =>
+      executeRequest({ method: 'get', url, params, signal, isLongPoll }),
     post: (url, data) => executeRequest({ method: 'post', url, data }),
     put: (url, data) => executeRequest({ method: 'put', url, data }),
     patch: (url, data) => executeRequest({ method: 'patch', url, data }),

@@ -24,7 +24,7 @@ export default function useCommands() {
     readOnlyReason,
     canSend: isLive && !readOnlyReason && latestCommand?.status !== 'pending',
     sendCommand: request => dispatch(sendCommand(site, request)),
-    retryCommand: () => dispatch(retryCommand(site, latestCommand.request)),
+    retryCommand: () => dispatch(retryCommand(site)),
     dismissCommand: () => dispatch(commandDismissed({ siteId: site.id, id: latestCommand.id })),
   };
 }

@@ -1,12 +1,15 @@
 import { MINUTE_MS } from '@komora/domain/time';
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import { waitForAppState } from '../utils/waitForAppState';
 
 const FETCH_INTERVAL_MIN = 30;
+// Without it, `claimRun` would skip every event that comes a few seconds early.
+const SCHEDULING_MARGIN_MIN = 2;
 const LAST_RUN_KEY = 'backgroundFetch:1:lastRunMs';
 
 const FETCH_OPTIONS = {
-  minimumFetchInterval: FETCH_INTERVAL_MIN,
+  minimumFetchInterval: FETCH_INTERVAL_MIN + SCHEDULING_MARGIN_MIN,
   stopOnTerminate: false,
   startOnBoot: true,
   enableHeadless: true,
@@ -54,14 +57,9 @@ export function createBackgroundFetch({ appState, cacheStorage, clock, crashRepo
       // not reschedule the job that is running it.
       if (Platform.OS === 'ios' || appState.getState() === 'active') {
         configureFetch();
-        return;
+      } else {
+        waitForAppState(appState, ['active']).then(configureFetch);
       }
-      const unsubscribe = appState.subscribe(state => {
-        if (state === 'active') {
-          unsubscribe();
-          configureFetch();
-        }
-      });
     },
   };
 }

@@ -14,6 +14,9 @@ const PERMISSION_REQUESTED_KEY = 'settings:1:notificationPermissionRequested';
 // A tap that launches the app is reported both as an event and as the initial notification.
 const DUPLICATE_OPEN_WINDOW_MS = 5000;
 
+// Notifee refuses a past timestamp, and iOS drops a trigger whose whole second has already begun.
+const MIN_TRIGGER_DELAY_MS = 2000;
+
 // Android fixes a channel's importance and sound at creation, so a change needs a new channel id.
 const CHANNELS = {
   critical: { importance: AndroidImportance.HIGH, interruptionLevel: 'timeSensitive' },
@@ -117,8 +120,7 @@ export function createLocalNotifications({ cacheStorage }) {
     const type = (await canScheduleExactAlarms())
       ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
       : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-    // Notifee throws for a timestamp that is not in the future.
-    if (fireAtMs <= Date.now()) {
+    if (fireAtMs - Date.now() < MIN_TRIGGER_DELAY_MS) {
       await notifee.cancelTriggerNotification(notification.id);
       await displayNotification(notification);
       return;

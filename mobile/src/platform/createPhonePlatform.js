@@ -25,7 +25,7 @@ export function createPhonePlatform({ apiUrl, sentryDsn, tlsPinning }) {
     cacheStorage,
     clock,
     config: { apiUrl, deviceName: getDeviceName() },
-    connectivity: createConnectivity(),
+    connectivity: createConnectivity({ appState }),
     crashReporter,
     createPushGateway,
     deviceLocale,

@@ -47,7 +47,11 @@ export function createPushGateway({
       await api.put('/me/installation', { token: installation.token });
       installation.isRegistered = true;
     }
-    const alarms = await api.get('/me/notifications', { params: { waitSeconds }, signal });
+    const alarms = await api.get('/me/notifications', {
+      params: { waitSeconds },
+      signal,
+      isLongPoll: waitSeconds > 0,
+    });
     if (alarms.length > 0) {
       await deliverAlarms(alarms);
     }

@@ -2,6 +2,7 @@ import { COMMAND_TIMEOUT_MS } from '@komora/domain/commands';
 import { fetchCommand, postCommand } from './commandService';
 
 const POLL_INTERVAL_MS = 500;
+const PENDING_OUTCOME = { status: 'pending' };
 
 function waitFor(durationMs) {
   return new Promise(resolve => setTimeout(resolve, durationMs));
@@ -19,33 +20,42 @@ async function submitCommand(api, { siteId, command }) {
         reasonParams: details,
       };
     }
-    return { status: 'pending' };
+    return PENDING_OUTCOME;
   }
 }
 
-async function pollUntilResolved(api, { siteId, command, signal }) {
-  let outcome = await submitCommand(api, { siteId, command });
+async function pollUntilResolved(api, { commandId, submission, signal }) {
+  let outcome = await submission;
   while (outcome.status === 'pending') {
     await waitFor(POLL_INTERVAL_MS);
     if (signal.aborted) {
       break;
     }
-    outcome = await fetchCommand(api, command.id).catch(() => ({ status: 'pending' }));
+    outcome = await fetchCommand(api, commandId).catch(() => PENDING_OUTCOME);
   }
   return outcome;
 }
 
-/** Sends `command` once. Resolves to `{status, reason, reasonParams}` within COMMAND_TIMEOUT_MS. */
-export async function deliverCommand(api, { siteId, command }) {
+/**
+ * Resolves to `{status, reason, reasonParams}` within `timeoutMs`. `submission` is the outcome of
+ * the command's POST, if this process sent it.
+ */
+export async function waitForOutcome(api, { commandId, timeoutMs, submission = PENDING_OUTCOME }) {
   const abortController = new AbortController();
   let timeoutId;
   const timeout = new Promise(resolve => {
-    timeoutId = setTimeout(() => resolve({ status: 'timedOut' }), COMMAND_TIMEOUT_MS);
+    timeoutId = setTimeout(() => resolve({ status: 'timedOut' }), timeoutMs);
   });
-  const polling = pollUntilResolved(api, { siteId, command, signal: abortController.signal });
+  const polling = pollUntilResolved(api, { commandId, submission, signal: abortController.signal });
 
   const { status, reason = null, reasonParams = null } = await Promise.race([polling, timeout]);
   clearTimeout(timeoutId);
   abortController.abort();
   return { status, reason, reasonParams };
+}
+
+/** Sends `command` once and resolves to its outcome. */
+export function deliverCommand(api, { siteId, command }) {
+  const submission = submitCommand(api, { siteId, command });
+  return waitForOutcome(api, { commandId: command.id, timeoutMs: COMMAND_TIMEOUT_MS, submission });
 }

@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import isDeepEqual from 'fast-deep-equal';
 import { serializeApiError } from '../api/ApiError';
+import { SUSPENDED_REQUEST_AGE_MS } from '../api/createTransport';
 import { selectIsSignedIn } from './selectors/sessionSelectors';
 import {
   dataReplaced,
@@ -21,6 +22,8 @@ export function createResource({ name, schema, getKey = () => '', request }) {
   const selectEntry = (state, argument) => selectResourceEntry(state, getEntryId(argument));
   const selectData = (state, argument) => selectEntry(state, argument).data;
   const isValid = data => data !== undefined && schema.isValidSync(data, { strict: true });
+  const isReply = action =>
+    requestSucceeded.match(action) && action.payload.entryId.startsWith(`${name}:`);
 
   async function requestValidData(api, argument) {
     const data = await request(api, argument);
@@ -33,6 +36,9 @@ export function createResource({ name, schema, getKey = () => '', request }) {
   /** Supersedes a request in flight. Never rejects: resolves to the entry, with its `error`. */
   function fetchData(argument) {
     return async (dispatch, getState, { api, clock, crashReporter }) => {
+      if (!selectIsSignedIn(getState())) {
+        return selectEntry(getState(), argument);
+      }
       const identifiers = { entryId: getEntryId(argument), requestId: nanoid() };
       dispatch(
         requestStarted({ ...identifiers, requestedAtMs: getServerNowMs(getState(), clock) }),
@@ -64,9 +70,10 @@ export function createResource({ name, schema, getKey = () => '', request }) {
   function fetchIfOutdated(argument, maxAgeMs) {
     return async (dispatch, getState, { clock }) => {
       const entry = selectEntry(getState(), argument);
-      const ageMs = getServerNowMs(getState(), clock) - entry.requestedAtMs;
-      const isCurrent = entry.error?.kind !== 'unreachable' && Math.abs(ageMs) < maxAgeMs;
-      return entry.requestId || isCurrent ? entry : dispatch(fetchData(argument));
+      const ageMs = Math.abs(getServerNowMs(getState(), clock) - entry.requestedAtMs);
+      const isInFlight = entry.requestId !== null && ageMs < SUSPENDED_REQUEST_AGE_MS;
+      const isCurrent = entry.error?.kind !== 'unreachable' && ageMs < maxAgeMs;
+      return isInFlight || isCurrent ? entry : dispatch(fetchData(argument));
     };
   }
 
@@ -88,6 +95,7 @@ export function createResource({ name, schema, getKey = () => '', request }) {
   return {
     name,
     isValid,
+    isReply,
     getEntryId,
     selectEntry,
     selectData,

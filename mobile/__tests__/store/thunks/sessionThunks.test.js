@@ -122,6 +122,14 @@ describe('signOut', () => {
     expect(JSON.stringify([app.getState(), app.cacheStorage.items])).not.toContain('Home');
   });
 
+  it('leaves no error of a later reload for the next user', async () => {
+    await app.runThunk(signOut());
+
+    await app.runThunk(sitesResource.fetchData());
+
+    expect(app.getState().resources.entries).toEqual({});
+  });
+
   it('follows a refused refresh', async () => {
     app.server.routes['GET /sites'] = replyWithError(401);
     app.server.routes['POST /auth/refresh'] = replyWithError(401);

@@ -5,7 +5,7 @@ import {
   prefsResource,
 } from '../resources/alarmResources';
 import alertReducer from '../slices/alertSlice';
-import { appStateChanged, selectIsForeground } from '../slices/connectionSlice';
+import { isAppActivation, selectIsForeground } from '../slices/connectionSlice';
 import { languageChanged, selectLanguage } from '../slices/languageSlice';
 import preferenceReducer from '../slices/preferenceSlice';
 import { signedIn, signedOut } from '../slices/sessionSlice';
@@ -45,8 +45,7 @@ export default {
     { actionCreator: signedOut, effect: stopNotifications },
     { actionCreator: languageChanged, effect: nameChannels },
     {
-      predicate: action =>
-        signedIn.match(action) || (appStateChanged.match(action) && action.payload === 'active'),
+      predicate: action => signedIn.match(action) || isAppActivation(action),
       effect: (_action, { dispatch }) => dispatch(refreshNotificationPermission()),
     },
     {

@@ -7,11 +7,12 @@ import {
 } from '../resources/siteResources';
 import { selectSite } from '../selectors/siteSelectors';
 import commandReducer, { commandDismissed, commandResolved } from '../slices/commandSlice';
-import connectionReducer from '../slices/connectionSlice';
-import languageReducer from '../slices/languageSlice';
+import connectionReducer, { isAppActivation } from '../slices/connectionSlice';
+import languageReducer, { refreshLanguage } from '../slices/languageSlice';
 import resourcesReducer, { requestFailed } from '../slices/resourcesSlice';
 import sessionReducer from '../slices/sessionSlice';
 import timeReducer from '../slices/timeSlice';
+import { resumePendingCommand } from '../thunks/commandThunks';
 
 const CONFIRMATION_DISPLAY_MS = 5000;
 
@@ -51,5 +52,10 @@ export default {
   listeners: [
     { actionCreator: commandResolved, effect: dismissConfirmedCommand },
     { actionCreator: requestFailed, effect: reloadSitesAfterRemoval },
+    {
+      predicate: commandHistoryResource.isReply,
+      effect: ({ payload }, { dispatch }) => dispatch(resumePendingCommand(payload.data.items)),
+    },
+    { predicate: isAppActivation, effect: (_action, { dispatch }) => dispatch(refreshLanguage()) },
   ],
 };

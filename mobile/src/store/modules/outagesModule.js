@@ -10,7 +10,6 @@ import { selectReminderSites } from '../selectors/outageSelectors';
 import { permissionChanged } from '../slices/alertSlice';
 import { selectIsForeground } from '../slices/connectionSlice';
 import { selectLanguage } from '../slices/languageSlice';
-import { requestSucceeded } from '../slices/resourcesSlice';
 import { selectMinuteStartMs } from '../slices/timeSlice';
 import {
   refreshOutageNotifications,
@@ -38,13 +37,6 @@ function hasChanged(selectors, state, previousState) {
   return selectors.some(selector => selector(previousState) !== selector(state));
 }
 
-function isOutageReply(action) {
-  return (
-    requestSucceeded.match(action) &&
-    action.payload.entryId.startsWith(`${siteOutagesResource.name}:`)
-  );
-}
-
 export default {
   resources: [
     loadProfileResource,
@@ -55,7 +47,7 @@ export default {
   listeners: [
     {
       predicate: (action, state, previousState) =>
-        isOutageReply(action) ||
+        siteOutagesResource.isReply(action) ||
         permissionChanged.match(action) ||
         hasChanged(NOTIFICATION_INPUTS, state, previousState),
       effect: (_action, { dispatch }) => dispatch(syncOutageNotifications()),

@@ -1,13 +1,12 @@
 import { array, boolean, object, string } from 'yup';
 import { fetchAccount, fetchDevices, fetchMembers } from '../../services/accountService';
 import { createResource } from '../createResource';
-
-const instant = string().datetime({ allowOffset: true });
+import { instantSchema } from './instantSchema';
 
 export const accountResource = createResource({
   name: 'account',
   request: fetchAccount,
-  schema: object({ email: string().required(), deletionScheduledFor: instant.nullable() }),
+  schema: object({ email: string().required(), deletionScheduledFor: instantSchema.nullable() }),
 });
 
 export const devicesResource = createResource({
@@ -17,8 +16,8 @@ export const devicesResource = createResource({
     object({
       id: string().required(),
       deviceName: string().nullable(),
-      createdAt: instant.required(),
-      lastUsedAt: instant.required(),
+      createdAt: instantSchema.required(),
+      lastUsedAt: instantSchema.required(),
       current: boolean().required(),
     }),
   ),

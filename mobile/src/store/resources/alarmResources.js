@@ -2,8 +2,7 @@ import { array, boolean, number, object, string } from 'yup';
 import { fetchAlarm, fetchAlarmPage, fetchAlarmSummary } from '../../services/alarmService';
 import { fetchPrefs } from '../../services/preferenceService';
 import { createResource } from '../createResource';
-
-const instant = string().datetime({ allowOffset: true });
+import { instantSchema } from './instantSchema';
 
 const alarmSchema = object({
   id: string().required(),
@@ -14,9 +13,9 @@ const alarmSchema = object({
   code: string().required(),
   severity: string().oneOf(['info', 'warning', 'critical']).required(),
   params: object().required(),
-  ts: instant.required(),
-  clearedAt: instant.nullable(),
-  acknowledgedAt: instant.nullable(),
+  ts: instantSchema.required(),
+  clearedAt: instantSchema.nullable(),
+  acknowledgedAt: instantSchema.nullable(),
 });
 
 /** The newest page of one source, or of all sources for `undefined`. */

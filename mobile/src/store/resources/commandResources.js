@@ -1,6 +1,7 @@
 import { array, object, string } from 'yup';
 import { fetchCommandPage } from '../../services/commandService';
 import { createResource } from '../createResource';
+import { instantSchema } from './instantSchema';
 
 export const commandHistoryResource = createResource({
   name: 'commandHistory',
@@ -12,7 +13,7 @@ export const commandHistoryResource = createResource({
         id: string().required(),
         type: string().required(),
         status: string().required(),
-        createdAt: string().datetime({ allowOffset: true }).required(),
+        createdAt: instantSchema.required(),
       }),
     ).required(),
   }),

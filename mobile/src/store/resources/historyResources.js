@@ -3,6 +3,7 @@ import { array, number, object, string } from 'yup';
 import { fetchDailyEnergy, fetchHistory } from '../../services/historyService';
 import { POWER_FIELDS, SOC_FIELDS, TEMPERATURE_FIELDS } from '../../utils/historySeries';
 import { createResource } from '../createResource';
+import { instantSchema } from './instantSchema';
 
 const READING_FIELDS = [TEMPERATURE_FIELDS, SOC_FIELDS, POWER_FIELDS].flatMap(Object.values);
 
@@ -21,8 +22,8 @@ export const historyResource = createResource({
   request: fetchHistory,
   schema: object({
     range: string().oneOf(Object.keys(HISTORY_RANGES)).required(),
-    start: string().datetime().required(),
-    end: string().datetime().required(),
+    start: instantSchema.required(),
+    end: instantSchema.required(),
     bucketSeconds: number().positive().required(),
     points: array().test(points => Array.isArray(points) && points.every(isValidPoint)),
   }),

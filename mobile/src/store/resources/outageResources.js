@@ -1,9 +1,9 @@
 import { array, boolean, number, object, string } from 'yup';
 import { fetchLoadProfile, fetchRegions, fetchSiteOutages } from '../../services/outageService';
 import { createResource } from '../createResource';
+import { instantSchema } from './instantSchema';
 
-const instant = string().datetime({ allowOffset: true });
-const windowSchema = object({ start: instant.required(), end: instant.required() });
+const windowSchema = object({ start: instantSchema.required(), end: instantSchema.required() });
 const regionSchema = object({
   id: string().required(),
   nameUk: string().required(),
@@ -24,8 +24,8 @@ export const siteOutagesResource = createResource({
   request: fetchSiteOutages,
   schema: object({
     region: regionSchema.nullable().defined(),
-    fetchedAt: instant.nullable(),
-    emergencyUntil: instant.nullable(),
+    fetchedAt: instantSchema.nullable(),
+    emergencyUntil: instantSchema.nullable(),
     days: array(
       object({
         date: string().required(),

@@ -2,9 +2,9 @@ import { ACTIONS } from '@komora/domain/commands';
 import { array, boolean, number, object, string } from 'yup';
 import { fetchPrices, fetchSlots, fetchSuggestion } from '../../services/scheduleService';
 import { createResource } from '../createResource';
+import { instantSchema } from './instantSchema';
 
-const instantSchema = string().datetime({ allowOffset: true }).required();
-const periodSchema = object({ start: instantSchema, end: instantSchema });
+const periodSchema = object({ start: instantSchema.required(), end: instantSchema.required() });
 const plannedSlotSchema = periodSchema.shape({
   action: string().oneOf(ACTIONS).required(),
   powerKW: number().required(),
@@ -14,7 +14,7 @@ export const pricesResource = createResource({
   name: 'prices',
   getKey: zone => zone,
   request: (api, zone) => fetchPrices(api, { zone }),
-  schema: array(object({ start: instantSchema, priceUahPerMWh: number().required() })),
+  schema: array(object({ start: instantSchema.required(), priceUahPerMWh: number().required() })),
 });
 
 export const slotsResource = createResource({
@@ -42,7 +42,7 @@ export const suggestionResource = createResource({
       isAccepted: boolean().required(),
       savingUah: number().required(),
       slots: array(plannedSlotSchema).required(),
-      socCurve: array(object({ ts: instantSchema, socPct: number().required() }))
+      socCurve: array(object({ ts: instantSchema.required(), socPct: number().required() }))
         .min(2)
         .required(),
       reserveShortfalls: array(periodSchema).required(),

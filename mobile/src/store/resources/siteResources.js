@@ -1,9 +1,9 @@
 import { array, boolean, number, object, string } from 'yup';
 import { fetchSites, fetchSiteSummaries, fetchTelemetry } from '../../services/siteService';
 import { createResource } from '../createResource';
+import { instantSchema } from './instantSchema';
 
 const reading = number().nullable();
-const instant = string().datetime({ allowOffset: true }).nullable();
 
 export const sitesResource = createResource({
   name: 'sites',
@@ -34,14 +34,17 @@ export const telemetryResource = createResource({
   getKey: siteId => siteId,
   request: fetchTelemetry,
   schema: object({
-    ts: instant.defined(),
+    ts: instantSchema.nullable().defined(),
     online: boolean().required(),
     socPct: reading,
     voltageV: reading,
     currentA: reading,
     tempC: reading,
     powerKW: reading,
-    gridChangedAt: instant,
-    runningAction: object({ type: string().required(), endsAt: instant }).nullable(),
+    gridChangedAt: instantSchema.nullable(),
+    runningAction: object({
+      type: string().required(),
+      endsAt: instantSchema.nullable(),
+    }).nullable(),
   }),
 });

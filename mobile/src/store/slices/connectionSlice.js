@@ -29,4 +29,8 @@ export const selectHasNetwork = state => state.connection.hasNetwork;
 
 export const { appStateChanged, networkChanged, serverReplied, serverRequestFailed } =
   connectionSlice.actions;
+
+export const isAppActivation = action =>
+  appStateChanged.match(action) && action.payload === 'active';
+
 export default connectionSlice.reducer;

@@ -19,11 +19,23 @@ function applyLanguage(language) {
   };
 }
 
-/** Applies the user's stored choice, or else the system language. */
+/** Resolves to the user's stored choice, or else to the system language. */
+async function readLanguage({ cacheStorage, deviceLocale }) {
+  const storedLanguage = await cacheStorage.getItem(LANGUAGE_STORAGE_KEY).catch(() => null);
+  return resolveLanguage(storedLanguage ?? deviceLocale.getLanguageCode());
+}
+
 export function restoreLanguage() {
-  return async (dispatch, _getState, { cacheStorage, deviceLocale }) => {
-    const storedLanguage = await cacheStorage.getItem(LANGUAGE_STORAGE_KEY).catch(() => null);
-    dispatch(applyLanguage(resolveLanguage(storedLanguage ?? deviceLocale.getLanguageCode())));
+  return async (dispatch, _getState, extra) => dispatch(applyLanguage(await readLanguage(extra)));
+}
+
+/** Android keeps the process running when the system language changes. */
+export function refreshLanguage() {
+  return async (dispatch, getState, extra) => {
+    const language = await readLanguage(extra);
+    if (language !== selectLanguage(getState())) {
+      dispatch(applyLanguage(language));
+    }
   };
 }
 

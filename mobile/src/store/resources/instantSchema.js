@@ -1,0 +1,3 @@
+import { string } from 'yup';
+
+export const instantSchema = string().datetime({ allowOffset: true });
