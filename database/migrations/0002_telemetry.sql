@@ -7,7 +7,9 @@ CREATE TABLE latest_telemetry (
   ts timestamptz NOT NULL,
   sample json NOT NULL,
   -- Time of the oldest sample that the rollups do not include yet.
-  pending_rollup_from timestamptz
+  pending_rollup_from timestamptz,
+  -- The SOC for which low-SOC alarms were last evaluated. It commits together with those alarms.
+  evaluated_soc_pct double precision
 ) WITH (fillfactor = 50);
 
 -- The partitioned tables have no foreign key, which would cost a lookup per inserted row. A job

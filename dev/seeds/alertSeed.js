@@ -1,4 +1,7 @@
-import { acknowledgeAlarm, insertAlarm } from '@komora/backend/src/repositories/alarmRepository.js';
+import {
+  acknowledgeAlarm,
+  insertAlarms,
+} from '@komora/backend/src/repositories/alarmRepository.js';
 
 import { buildAlarmHistory } from '../fake-api/alarmFixtures.js';
 
@@ -8,7 +11,9 @@ export const alertSeed = {
     const alarms = sites.home ? buildAlarmHistory(clock.now()) : [];
     for (const alarm of alarms) {
       const userId = users.owner.id;
-      await insertAlarm(pool, { ...alarm, siteId: sites.home.id, userId: alarm.userId && userId });
+      await insertAlarms(pool, [
+        { ...alarm, siteId: sites.home.id, userId: alarm.userId && userId },
+      ]);
       if (alarm.acknowledged) {
         const nowMs = Date.parse(alarm.acknowledgedAt);
         await acknowledgeAlarm(pool, { alarmId: alarm.id, userId, nowMs });

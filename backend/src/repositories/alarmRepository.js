@@ -1,13 +1,18 @@
-/** Returns false if the id exists, or if the backend's own episode of that code is still active. */
-export async function insertAlarm(db, alarm) {
-  const { id, siteId, userId, source, code, severity, params, ts, clearedAt } = alarm;
-  const { rowCount } = await db.query(
+/**
+ * Skips an alarm whose id exists, or whose code is that of a still active episode of the backend.
+ * Returns `{id, siteId, userId, source}` for each inserted one.
+ */
+export async function insertAlarms(db, alarms) {
+  const { rows } = await db.query(
     `INSERT INTO alarms (id, site_id, user_id, source, code, severity, params, ts, cleared_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     ON CONFLICT DO NOTHING`,
-    [id, siteId, userId, source, code, severity, params, ts, clearedAt],
+     SELECT * FROM json_to_recordset($1) AS alarm (
+       id uuid, "siteId" uuid, "userId" uuid, source text, code text, severity text, params jsonb,
+       ts timestamptz, "clearedAt" timestamptz)
+     ON CONFLICT DO NOTHING
+     RETURNING id, site_id AS "siteId", user_id AS "userId", source`,
+    [JSON.stringify(alarms)],
   );
-  return rowCount > 0;
+  return rows;
 }
 
 export async function clearAlarmById(db, { id, siteId, clearedAt }) {

@@ -9,15 +9,18 @@ export async function upsertInstallation(db, { sessionId, token }) {
   );
 }
 
-/** Queues the alarm for each installation of `userIds` and returns their session ids. */
-export async function insertPendingNotifications(db, { alarmId, userIds }) {
+/** Queues each `{alarmId, userId}` for the user's installations and returns their session ids. */
+export async function insertPendingNotifications(db, recipients) {
   // The lock makes a concurrent sign-out wait instead of failing the foreign key.
   const { rows } = await db.query(
     `INSERT INTO pending_notifications (session_id, alarm_id)
-     SELECT session_id, $1 FROM installations JOIN sessions ON sessions.id = session_id
-     WHERE user_id = ANY($2) FOR KEY SHARE OF installations
+     SELECT session_id, alarm_id
+     FROM unnest($1::uuid[], $2::uuid[]) AS recipients (alarm_id, user_id)
+     JOIN sessions USING (user_id)
+     JOIN installations ON session_id = sessions.id
+     FOR KEY SHARE OF installations
      RETURNING session_id`,
-    [alarmId, userIds],
+    [recipients.map(({ alarmId }) => alarmId), recipients.map(({ userId }) => userId)],
   );
   return rows.map(row => row.session_id);
 }

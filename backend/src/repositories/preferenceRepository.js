@@ -1,18 +1,19 @@
-const SELECT_PREFERENCES = `
-  SELECT users.id AS "userId", overrides,
-         EXISTS (SELECT FROM site_members WHERE user_id = users.id AND role = 'operator')
-           AS "isOperator"
-  FROM users LEFT JOIN user_preferences ON user_preferences.user_id = users.id`;
+const PREFERENCE_COLUMNS = `
+  (SELECT overrides FROM user_preferences WHERE user_id = users.id) AS overrides,
+  EXISTS (SELECT FROM site_members WHERE user_id = users.id AND role = 'operator') AS "isOperator"`;
 
 export async function findPreferences(db, { userId }) {
-  const { rows } = await db.query(`${SELECT_PREFERENCES} WHERE users.id = $1`, [userId]);
+  const { rows } = await db.query(`SELECT ${PREFERENCE_COLUMNS} FROM users WHERE id = $1`, [
+    userId,
+  ]);
   return rows[0];
 }
 
-export async function listMemberPreferences(db, { siteId }) {
+export async function listMemberPreferences(db, { siteIds }) {
   const { rows } = await db.query(
-    `${SELECT_PREFERENCES} WHERE users.id IN (SELECT user_id FROM site_members WHERE site_id = $1)`,
-    [siteId],
+    `SELECT site_id AS "siteId", user_id AS "userId", ${PREFERENCE_COLUMNS}
+     FROM site_members JOIN users ON users.id = user_id WHERE site_id = ANY($1)`,
+    [siteIds],
   );
   return rows;
 }

@@ -16,7 +16,6 @@ const STORED_FIELDS = [
   'gridOnline',
 ];
 
-// The subquery in RETURNING reads the statement's snapshot, that is, the row before the update.
 const INSERT_SAMPLES_SQL = `
   WITH inserted_samples AS (
     INSERT INTO telemetry_samples
@@ -32,11 +31,13 @@ const INSERT_SAMPLES_SQL = `
     ts = GREATEST(stored.ts, excluded.ts),
     sample = CASE WHEN excluded.ts > stored.ts THEN excluded.sample ELSE stored.sample END,
     pending_rollup_from = LEAST(stored.pending_rollup_from, excluded.pending_rollup_from)
-  RETURNING (SELECT sample FROM latest_telemetry WHERE site_id = $1) AS "previousSample"`;
+  RETURNING evaluated_soc_pct AS "evaluatedSocPct", EXISTS (
+    SELECT FROM alarms WHERE site_id = $1 AND code = 'SYSTEM_OFFLINE' AND cleared_at IS NULL
+  ) AS "hasOfflineAlarm"`;
 
 /**
  * Stores `samples`, which are sorted by `ts`, in one statement and skips those already stored.
- * Returns the sample that was the latest before the call, or null.
+ * Returns the site's alarm state, `{evaluatedSocPct, hasOfflineAlarm}`, which saves a query.
  */
 export async function insertSamples(db, { siteId, samples }) {
   const newestSample = samples.at(-1);
@@ -46,7 +47,7 @@ export async function insertSamples(db, { siteId, samples }) {
     text: INSERT_SAMPLES_SQL,
     values: [siteId, newestSample.ts, newestSample, samples[0].ts, ...columns],
   });
-  return rows[0].previousSample;
+  return rows[0];
 }
 
 export async function findLatestSample(db, { siteId }) {

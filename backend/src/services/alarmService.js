@@ -10,23 +10,34 @@ const ALARM_RETENTION_MS = 400 * DAY_MS;
 const NOTIFICATION_RETENTION_MS = 7 * DAY_MS;
 const BACKEND_EPISODE_CODES = ['LOW_SOC', 'SYSTEM_OFFLINE'];
 
-async function storeAlarm(db, alarm) {
-  const isNew = await alarmRepository.insertAlarm(db, alarm);
-  if (isNew) {
-    await queueNotifications(db, alarm);
+/** Returns whether any of `alarms` was new. */
+async function storeAlarms(db, alarms) {
+  const newAlarms = await alarmRepository.insertAlarms(db, alarms);
+  if (newAlarms.length === 0) {
+    return false;
   }
-  return isNew;
+  await queueNotifications(db, newAlarms);
+  return true;
+}
+
+function buildAlarm({ siteId, userId, code, severity, params = {}, nowMs }) {
+  const { source, isEvent } = ALARM_CODES[code];
+  const ts = toIsoString(nowMs);
+  const clearedAt = isEvent ? ts : null;
+  return { id: randomUUID(), siteId, userId, source, code, severity, params, ts, clearedAt };
 }
 
 /**
- * Stores an alarm with a code of the domain's catalogue and queues its notifications. `db` must be
- * a transaction's client, so that both commit together. `userId` makes the alarm private.
+ * Stores alarms `{siteId, userId?, code, severity, params?, nowMs}` and queues their notifications,
+ * in four statements for any number of them. `db` must be a transaction's client, so that both
+ * commit together. `code` is from the domain's catalogue; `userId` makes an alarm private.
  */
-export async function raiseAlarm(db, { siteId, userId, code, severity, params = {}, nowMs }) {
-  const { source, isEvent } = ALARM_CODES[code];
-  const ts = toIsoString(nowMs);
-  const episode = { id: randomUUID(), source, code, severity, params, ts };
-  await storeAlarm(db, { ...episode, siteId, userId, clearedAt: isEvent ? ts : null });
+export async function raiseAlarms(db, alarms) {
+  await storeAlarms(db, alarms.map(buildAlarm));
+}
+
+export function raiseAlarm(db, alarm) {
+  return raiseAlarms(db, [alarm]);
 }
 
 /** A gateway without a real-time clock can be years off, which would misplace its alarm. */
@@ -39,7 +50,7 @@ function clampInstant(instant, nowMs) {
 async function storeGatewayEpisode(db, { siteId, episode, nowMs }) {
   const ts = clampInstant(episode.ts, nowMs);
   const clearedAt = episode.clearedAt && clampInstant(episode.clearedAt, nowMs);
-  const isNew = await storeAlarm(db, { ...episode, siteId, userId: null, ts, clearedAt });
+  const isNew = await storeAlarms(db, [{ ...episode, siteId, userId: null, ts, clearedAt }]);
   if (!isNew && clearedAt) {
     await alarmRepository.clearAlarmById(db, { id: episode.id, siteId, clearedAt });
   }

@@ -16,11 +16,12 @@ export async function updatePrefs(context, { userId, changes }) {
   return getPrefs(context, { userId });
 }
 
-/** Returns `{userId, prefs}` for each member of the site. */
-export async function listMemberPrefs(db, { siteId }) {
-  const members = await preferenceRepository.listMemberPreferences(db, { siteId });
-  return members.map(({ userId, overrides, isOperator }) => ({
-    userId,
-    prefs: resolvePrefs(overrides, { isOperator }),
-  }));
+/** Returns a Map from each of `siteIds` to the `{userId, prefs}` of its members. */
+export async function getMemberPrefsBySite(db, { siteIds }) {
+  const membersBySiteId = new Map(siteIds.map(siteId => [siteId, []]));
+  const members = await preferenceRepository.listMemberPreferences(db, { siteIds });
+  for (const { siteId, userId, overrides, isOperator } of members) {
+    membersBySiteId.get(siteId).push({ userId, prefs: resolvePrefs(overrides, { isOperator }) });
+  }
+  return membersBySiteId;
 }

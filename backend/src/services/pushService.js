@@ -4,7 +4,7 @@ import * as installationRepository from '../repositories/installationRepository.
 import { publishTopics } from '../repositories/topicRepository.js';
 import { listPendingAlarms } from '../repositories/userAlarmRepository.js';
 import { waitForResult } from './longPollService.js';
-import { listMemberPrefs } from './preferenceService.js';
+import { getMemberPrefsBySite } from './preferenceService.js';
 import { serializeAlarm } from './userAlarmService.js';
 
 const BATCH_LIMIT = 200;
@@ -17,17 +17,18 @@ export function registerInstallation({ pool }, { sessionId, token }) {
   return installationRepository.upsertInstallation(pool, { sessionId, token });
 }
 
-/** Queues `alarm` for every installation whose user sees it and has its push enabled. */
-export async function queueNotifications(db, alarm) {
-  const members = await listMemberPrefs(db, { siteId: alarm.siteId });
-  const userIds = members
-    .filter(({ userId }) => !alarm.userId || alarm.userId === userId)
-    .filter(({ prefs }) => isPushEnabled(prefs, alarm))
-    .map(({ userId }) => userId);
-  const sessionIds = await installationRepository.insertPendingNotifications(db, {
-    alarmId: alarm.id,
-    userIds,
-  });
+/** Queues each of `alarms` for every installation whose user sees it and has its push enabled. */
+export async function queueNotifications(db, alarms) {
+  const siteIds = alarms.map(alarm => alarm.siteId);
+  const membersBySiteId = await getMemberPrefsBySite(db, { siteIds });
+  const recipients = alarms.flatMap(alarm =>
+    membersBySiteId
+      .get(alarm.siteId)
+      .filter(({ userId }) => !alarm.userId || alarm.userId === userId)
+      .filter(({ prefs }) => isPushEnabled(prefs, alarm))
+      .map(({ userId }) => ({ alarmId: alarm.id, userId })),
+  );
+  const sessionIds = await installationRepository.insertPendingNotifications(db, recipients);
   await publishTopics(db, sessionIds.map(getNotificationTopic));
 }
 

@@ -3,19 +3,22 @@ import { SITE_OFFLINE_AFTER_MS } from '@komora/domain/telemetry';
 import { MINUTE_MS } from '@komora/domain/time';
 import { withTransaction } from '../db/transaction.js';
 import { clearAlarmByCode, listActiveAlarmUserIds } from '../repositories/alarmRepository.js';
-import { listOnlineStatusChanges } from '../repositories/siteStatusRepository.js';
-import { raiseAlarm } from './alarmService.js';
-import { listMemberPrefs } from './preferenceService.js';
+import * as siteStatusRepository from '../repositories/siteStatusRepository.js';
+import { raiseAlarm, raiseAlarms } from './alarmService.js';
+import { getMemberPrefsBySite } from './preferenceService.js';
 
-function isSampleRecent(sample, nowMs) {
-  return nowMs - Date.parse(sample?.ts) <= SITE_OFFLINE_AFTER_MS;
-}
+async function updateLowSocAlarms(db, { siteId, nowMs }) {
+  const { sample, evaluatedSocPct: previousSocPct } = await siteStatusRepository.lockLatestSample(
+    db,
+    { siteId },
+  );
+  const { socPct, gridOnline } = sample;
+  await siteStatusRepository.updateEvaluatedSoc(db, { siteId, socPct });
 
-async function updateLowSocAlarms(db, { siteId, previousSocPct, latest, nowMs }) {
-  const { socPct, gridOnline } = latest;
   const code = 'LOW_SOC';
   const alarmedUserIds = await listActiveAlarmUserIds(db, { siteId, code });
-  for (const { userId, prefs } of await listMemberPrefs(db, { siteId })) {
+  const membersBySiteId = await getMemberPrefsBySite(db, { siteIds: [siteId] });
+  for (const { userId, prefs } of membersBySiteId.get(siteId)) {
     const thresholdPct = prefs.lowSocThreshold;
     const isActive = alarmedUserIds.includes(userId);
     const transition = getLowSocTransition({ previousSocPct, socPct, thresholdPct, isActive });
@@ -38,38 +41,34 @@ async function reportSystemOnline(db, { siteId, nowMs }) {
 }
 
 /**
- * Raises and clears the alarms that follow from the site's newest sample changing from `previous`
- * (null at first) to `latest`. An ordinary sample costs no query, and a backlog raises nothing
- * until it reaches the present.
+ * Raises and clears the alarms that follow from `sample`, the newest of an upload. It is compared
+ * with the stored `alarmState`, not with the sample before it, so the next upload repeats an
+ * evaluation that failed. An ordinary sample costs no query, and a backlog raises nothing.
  */
-export async function evaluateTelemetryAlarms({ pool, clock }, { siteId, previous, latest }) {
+export async function evaluateTelemetryAlarms({ pool, clock }, { siteId, sample, alarmState }) {
   const nowMs = clock.now();
-  if (!isSampleRecent(latest, nowMs)) {
+  if (nowMs - Date.parse(sample.ts) > SITE_OFFLINE_AFTER_MS) {
     return;
   }
-  const wasOnline = isSampleRecent(previous, nowMs);
-  if (!wasOnline) {
+  if (alarmState.hasOfflineAlarm) {
     await withTransaction(pool, db => reportSystemOnline(db, { siteId, nowMs }));
   }
-  const previousSocPct = wasOnline ? previous.socPct : null;
-  if (canCrossLowSocLevel(previousSocPct, latest.socPct)) {
-    await withTransaction(pool, db =>
-      updateLowSocAlarms(db, { siteId, previousSocPct, latest, nowMs }),
-    );
+  if (canCrossLowSocLevel(alarmState.evaluatedSocPct, sample.socPct)) {
+    await withTransaction(pool, db => updateLowSocAlarms(db, { siteId, nowMs }));
   }
 }
 
-/**
- * Raises SYSTEM_OFFLINE for sites that have stopped reporting. It also ends the episode of a site
- * whose upload coincided with the previous run and so found nothing to clear.
- */
+/** Raises SYSTEM_OFFLINE for the sites that have stopped reporting. */
 export async function detectOfflineSites({ pool, clock }) {
   const nowMs = clock.now();
-  const changes = await listOnlineStatusChanges(pool, { cutoffMs: nowMs - SITE_OFFLINE_AFTER_MS });
-  for (const { siteId, lastSeenAt, online } of changes) {
-    const alarm = { siteId, code: 'SYSTEM_OFFLINE', severity: 'warning', params: { lastSeenAt } };
-    await withTransaction(pool, db =>
-      online ? reportSystemOnline(db, { siteId, nowMs }) : raiseAlarm(db, { ...alarm, nowMs }),
-    );
-  }
+  const cutoffMs = nowMs - SITE_OFFLINE_AFTER_MS;
+  const sites = await siteStatusRepository.listNewlyOfflineSites(pool, { cutoffMs });
+  const alarms = sites.map(({ siteId, lastSeenAt }) => ({
+    siteId,
+    code: 'SYSTEM_OFFLINE',
+    severity: 'warning',
+    params: { lastSeenAt },
+    nowMs,
+  }));
+  await withTransaction(pool, db => raiseAlarms(db, alarms));
 }

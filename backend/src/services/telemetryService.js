@@ -32,11 +32,8 @@ export async function storeSamples(context, { siteId, samples }) {
   if (validSamples.length === 0) {
     return;
   }
-  const previous = await insertSamples(context.pool, { siteId, samples: validSamples });
-  const latest = validSamples.at(-1);
-  if (!previous || latest.ts > previous.ts) {
-    await evaluateTelemetryAlarms(context, { siteId, previous, latest });
-  }
+  const alarmState = await insertSamples(context.pool, { siteId, samples: validSamples });
+  await evaluateTelemetryAlarms(context, { siteId, sample: validSamples.at(-1), alarmState });
 }
 
 /** Returns the API's Telemetry; its fields are null for a site that has never reported. */
