@@ -15,6 +15,8 @@ CREATE TABLE outage_regions (
   region_id text PRIMARY KEY,
   outage_groups text[] NOT NULL,
   notice text,
+  -- What the source's parser keeps between fetches.
+  parser_state jsonb,
   fetched_at timestamptz NOT NULL
 );
 

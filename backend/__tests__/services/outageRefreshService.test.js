@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@komora/domain/time';
-import { listDays } from '../../src/repositories/outageScheduleRepository.js';
+import { findRegionSnapshot, listDays } from '../../src/repositories/outageScheduleRepository.js';
 import { deleteExpiredOutages } from '../../src/services/outageRefreshService.js';
 import { listSourceStatuses } from '../../src/services/sourceStatusService.js';
 import { startOutageBackend } from '../support/outageBackend.js';
@@ -82,6 +82,21 @@ describe('refreshOutageSources', () => {
     assert.deepEqual((await site.getOutages()).windows, expectedWindows);
   });
 
+  it('reports a Kharkiv group that was removed as unpublished', async () => {
+    const site = await createSite({ regionId: 'kharkiv', outageGroup: '2.2' });
+
+    await runScenario('outage-renumbering');
+
+    assert.equal((await site.getOutages()).days[0].status, 'unpublished');
+  });
+
+  it("stores the Kharkiv parser's groups for its next run", async () => {
+    await runScenario('outage-renumbering');
+
+    const { parserState } = await findRegionSnapshot(context.pool, { regionId: 'kharkiv' });
+    assert.equal(Object.keys(parserState.omittedDatesByGroup).length, 24);
+  });
+
   it('sends a revision to the gateway', async () => {
     const site = await createSite();
     const { version } = await site.getGatewayConfig();
@@ -118,6 +133,15 @@ describe('outage alerts', () => {
     await refreshSources();
 
     assert.deepEqual(await listAlarmCodes(site), ['OUTAGE_EMERGENCY']);
+  });
+
+  it('raises an alert when a source first connects for a site without a group', async () => {
+    await context.pool.query("DELETE FROM outage_regions WHERE region_id = 'lviv'");
+    const site = await createSite({ regionId: 'lviv', outageGroup: null });
+
+    await refreshSources();
+
+    assert.deepEqual(await listAlarmCodes(site), ['OUTAGE_GROUPS_CHANGED']);
   });
 
   it('raises an alert when the operator renumbers its groups', async () => {

@@ -6,6 +6,9 @@ const CHALLENGE_PATTERN = /_Incapsula_Resource|Incapsula incident ID|<title>Just
 const MAX_CHALLENGE_LENGTH = 20_000;
 const MAX_REASON_LENGTH = 200;
 
+// Validation and text extraction are recursive, so a deeper payload would overflow the stack.
+export const MAX_NESTING_DEPTH = 256;
+
 export const instantSchema = string()
   .datetime({ allowOffset: true })
   .required()
@@ -28,12 +31,24 @@ export function createMissingDataError(text, reason) {
     : createFormatError(reason);
 }
 
+function exceedsDepth(value, maxDepth) {
+  if (typeof value !== 'object' || value === null) {
+    return false;
+  }
+  return maxDepth === 0 || Object.values(value).some(child => exceedsDepth(child, maxDepth - 1));
+}
+
 export function parseJson(text) {
+  let payload;
   try {
-    return JSON.parse(text);
+    payload = JSON.parse(text);
   } catch (error) {
     throw createMissingDataError(text, `the payload is not valid JSON: ${error.message}`);
   }
+  if (exceedsDepth(payload, MAX_NESTING_DEPTH)) {
+    throw createFormatError(`the JSON is nested more than ${MAX_NESTING_DEPTH} levels deep`);
+  }
+  return payload;
 }
 
 /** Returns `payload` if it matches the yup `schema` without conversion. */

@@ -1,7 +1,8 @@
 const SNAPSHOT_COLUMNS = `
-  region_id AS "regionId", outage_groups AS groups, notice, fetched_at AS "fetchedAt"`;
+  region_id AS "regionId", outage_groups AS groups, notice, fetched_at AS "fetchedAt",
+  parser_state AS "parserState"`;
 
-/** Lists `{regionId, groups, notice, fetchedAt}` of each region's last successful fetch. */
+/** Lists the result of each region's last successful fetch. */
 export async function listRegionSnapshots(db) {
   const { rows } = await db.query(`SELECT ${SNAPSHOT_COLUMNS} FROM outage_regions`);
   return rows;
@@ -22,10 +23,11 @@ export async function lockRegion(db, { regionId }) {
 
 export async function upsertSchedule(db, { regionId, schedule, nowMs }) {
   await db.query(
-    `INSERT INTO outage_regions (region_id, outage_groups, notice, fetched_at)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT (region_id) DO UPDATE SET outage_groups = $2, notice = $3, fetched_at = $4`,
-    [regionId, schedule.groups, schedule.notice, new Date(nowMs)],
+    `INSERT INTO outage_regions (region_id, outage_groups, notice, fetched_at, parser_state)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (region_id) DO UPDATE
+     SET outage_groups = $2, notice = $3, fetched_at = $4, parser_state = $5`,
+    [regionId, schedule.groups, schedule.notice, new Date(nowMs), schedule.parserState],
   );
   await db.query('DELETE FROM outage_days WHERE region_id = $1 AND outage_group <> ALL($2)', [
     regionId,

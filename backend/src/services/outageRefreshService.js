@@ -43,12 +43,22 @@ async function enqueueGroupChanges(db, { regionId, schedule, snapshot, nowMs }) 
   }
 }
 
+async function needsGroupConfirmation(db, { regionId, schedule, snapshot }) {
+  if (snapshot) {
+    return !isDeepStrictEqual(snapshot.groups, schedule.groups);
+  }
+  // The first fetch replaces the marked windows of sites that could not choose a group before.
+  const chosenGroups = await siteOutageRepository.listChosenGroups(db, { regionId });
+  return schedule.groups.length > 0 && chosenGroups.includes(null);
+}
+
 async function refreshRegion({ pool, clock }, { region, url }) {
   const regionId = region.id;
   const known = await outageScheduleRepository.findRegionSnapshot(pool, { regionId });
   const nowMs = clock.now();
   const schedule = await OUTAGE_SOURCES[region.source].fetchSchedule(url, {
     knownGroups: known?.groups ?? [],
+    parserState: known?.parserState,
     nowMs,
   });
 
@@ -57,7 +67,7 @@ async function refreshRegion({ pool, clock }, { region, url }) {
     const snapshot = await outageScheduleRepository.findRegionSnapshot(db, { regionId });
     await enqueueGroupChanges(db, { regionId, schedule, snapshot, nowMs });
     await outageScheduleRepository.upsertSchedule(db, { regionId, schedule, nowMs });
-    if (snapshot && !isDeepStrictEqual(snapshot.groups, schedule.groups)) {
+    if (await needsGroupConfirmation(db, { regionId, schedule, snapshot })) {
       await siteOutageRepository.markGroupsUnconfirmed(db, { regionId });
       await enqueueJob(db, 'announceOutageChange', { regionId, alarms: [GROUPS_CHANGED_ALARM] });
     }

@@ -65,6 +65,11 @@ describe('parseDtekSchedule', () => {
     assert.deepEqual([getDayStatus(schedule), describeWindows(schedule)], ['emergency', []]);
   });
 
+  it('sees an emergency whose sentence adds that the schedule does not apply', () => {
+    const notice = 'Введені екстрені відключення, графіки не застосовуються.';
+    assert.equal(getDayStatus(parsePage(EVENING_OUTAGE, notice)), 'emergency');
+  });
+
   it('keeps the schedule and shows the notice when an emergency covers one district', () => {
     const notice = 'В частині одного району застосовуються екстрені відключення.';
     assert.deepEqual(parsePage(EVENING_OUTAGE, notice), { ...parsePage(EVENING_OUTAGE), notice });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { addDays } from '@komora/domain/time';
 import { parseKharkivSchedule } from '../../../src/clients/outages/kharkivParser.js';
 import {
   buildKharkivPage,
@@ -47,6 +48,50 @@ describe('parseKharkivSchedule rows', () => {
     );
   });
 
+  it('rejects a second row for one group', () => {
+    const post = buildSchedulePost('1.1 10:00-11:00\n1.1 12:00-13:00');
+    assert.throws(() => parsePosts(post), FORMAT_ERROR);
+  });
+});
+
+describe('parseKharkivSchedule groups', () => {
+  const buildRows = groups => groups.map(group => `${group} 10:00-11:00`).join('\n');
+  const RENUMBERED_GROUPS = Array.from({ length: 18 }, (_, index) => `${index + 1}.1`);
+
+  /** Fetches twice a day from 12 January, when a post lists that day's groups. */
+  function listGroupsAfter(groupsByDay) {
+    let schedule = {};
+    groupsByDay.forEach((groups, dayIndex) => {
+      const date = addDays('2027-01-12', dayIndex);
+      const text = buildKharkivScheduleText('Сьогодні', buildRows(groups));
+      for (const time of ['09:00', '12:00']) {
+        schedule = parseKharkivSchedule(buildKharkivPage([[`${date}T08:00`, text]]), {
+          parserState: schedule.parserState,
+          nowMs: Date.parse(`${date}T${time}+02:00`),
+        });
+      }
+    });
+    return schedule.groups;
+  }
+
+  it('replaces the groups by those of a complete post', () => {
+    assert.deepEqual(listGroupsAfter([RENUMBERED_GROUPS, ['1.1']]), RENUMBERED_GROUPS);
+  });
+
+  it('keeps a group that six schedules in a row omit', () => {
+    assert.ok(listGroupsAfter(Array(6).fill(['1.1'])).includes('6.2'));
+  });
+
+  it('drops a group that seven schedules in a row omit', () => {
+    assert.deepEqual(listGroupsAfter(Array(7).fill(['1.1'])), ['1.1']);
+  });
+
+  it('reports a new group as unpublished on a day with the old numbering', () => {
+    const text = buildKharkivScheduleText('13 січня', buildRows(RENUMBERED_GROUPS));
+    const schedule = parsePosts(buildSchedulePost('1.2 10:00-11:00'), ['2027-01-12T11:00', text]);
+    assert.equal(getDayStatus(schedule, '2027-01-12', '18.1'), 'unpublished');
+  });
+
   it('reports no outages for a group that the post omits', () => {
     assert.equal(getDayStatus(parsePosts(buildSchedulePost('2.1 10:00-11:00'))), 'noOutages');
   });
@@ -83,9 +128,55 @@ describe('parseKharkivSchedule posts', () => {
     assert.equal(getDayStatus(schedule), 'scheduled');
   });
 
-  it('keeps the schedule when a cancellation names particular groups', () => {
-    const post = ['2027-01-12T09:00', 'ГПВ для черги 5.2 скасовано'];
-    assert.equal(getDayStatus(parsePosts(buildSchedulePost(), post)), 'scheduled');
+  for (const headline of [
+    'ГПВ для черги 5.2 скасовано',
+    'ГПВ скасовано до 14 години',
+    'ГПВ у частині області скасовано',
+    'ГПВ скасовано до 25:00',
+    'ГПВ не скасовано',
+    'ГПВ не будуть скасовані',
+    '25 січня ГПВ не плануються',
+  ]) {
+    it(`keeps the schedule after "${headline}"`, () => {
+      const schedule = parsePosts(buildSchedulePost(), ['2027-01-12T09:00', headline]);
+      assert.deepEqual(schedule, parsePosts(buildSchedulePost()));
+    });
+  }
+
+  for (const headline of [
+    'ГПВ замінено на аварійні відключення',
+    'Погодинні відключення замінено аварійними',
+    'ГПВ скасовано, застосовано аварійні відключення',
+    'Застосовано аварійні відключення. Графіки не застосовуються',
+  ]) {
+    it(`reports an emergency after "${headline}"`, () => {
+      const schedule = parsePosts(buildSchedulePost(), ['2027-01-12T09:00', headline]);
+      assert.equal(getDayStatus(schedule), 'emergency');
+    });
+  }
+
+  it('ends an emergency that the hourly schedule replaces', () => {
+    const post = ['2027-01-12T09:00', 'Графіки аварійних відключень замінено на ГПВ'];
+    assert.equal(getDayStatus(parsePosts(buildSchedulePost(), EMERGENCY_POST, post)), 'scheduled');
+  });
+
+  it('dates a post by the day after its weekday, not by the day of an attack', () => {
+    const post = buildSchedulePost(undefined, 'Через обстріл 11 січня у вівторок, 12 січня,');
+    assert.equal(getDayStatus(parsePosts(post)), 'scheduled');
+  });
+
+  it('rejects a post whose day is not near its own date', () => {
+    assert.throws(() => parsePosts(buildSchedulePost(undefined, '21 січня')), FORMAT_ERROR);
+  });
+
+  it('accepts a revision of a post that had the wrong day', () => {
+    const schedule = parsePosts(buildSchedulePost(undefined, '21 січня'), buildSchedulePost());
+    assert.equal(getDayStatus(schedule), 'scheduled');
+  });
+
+  it("is not blocked by a typo in yesterday's schedule", () => {
+    const post = ['2027-01-10T20:00', buildKharkivScheduleText('11 січня', '1.1 16:30-')];
+    assert.equal(getDayStatus(parsePosts(post, buildSchedulePost())), 'scheduled');
   });
 
   it('cancels outages until the stated time', () => {
@@ -108,6 +199,11 @@ describe('parseKharkivSchedule posts', () => {
   it('reports an emergency and keeps the windows', () => {
     const schedule = parsePosts(buildSchedulePost(), EMERGENCY_POST);
     assert.deepEqual([getDayStatus(schedule), describeWindows(schedule).length], ['emergency', 1]);
+  });
+
+  it('removes from the notice a character that PostgreSQL cannot store', () => {
+    const [postedAt, text] = EMERGENCY_POST;
+    assert.equal(parsePosts([postedAt, `${text}\0`]).notice, text);
   });
 
   it('ends an emergency when it is cancelled', () => {

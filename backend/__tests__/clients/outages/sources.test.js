@@ -78,6 +78,27 @@ describe('parseSchedule', () => {
   }
 });
 
+describe('parseSchedule with deep nesting', () => {
+  const deepHtml = '<div>'.repeat(100_000);
+  const deepJson = `${'['.repeat(100_000)}${']'.repeat(100_000)}`;
+
+  for (const [source, format, text] of [
+    ['dtek', 'HTML', payloads.buildDtekPage({}, deepHtml)],
+    ['kharkiv', 'HTML', payloads.buildKharkivPage([['2027-01-12T07:00', deepHtml]])],
+    ['lviv', 'HTML', JSON.stringify(payloads.buildLvivItem('08:00', deepHtml))],
+    ['yasno', 'JSON', `{"1.1": {"today": ${deepJson}}}`],
+    ['mykolaiv', 'JSON', deepJson],
+  ]) {
+    it(`gives a format error for ${format} from ${source}`, () => {
+      const options = { ...payloads.MYKOLAIV_CATALOGUES, nowMs: payloads.NOW_MS };
+      assert.throws(
+        () => OUTAGE_SOURCES[source].parseSchedule(text, options),
+        payloads.FORMAT_ERROR,
+      );
+    });
+  }
+});
+
 describe('kharkiv fetchSchedule', () => {
   it("pages back when news has pushed today's schedule off the first page", async test => {
     const olderPage = payloads.buildKharkivPage([['2027-01-10T12:00', 'Новина'], SCHEDULE_POST]);

@@ -19,6 +19,11 @@ describe('parseDayAheadPrices', () => {
     });
   });
 
+  it('gives a format error for deeply nested HTML', () => {
+    const text = JSON.stringify({ html: '<div>'.repeat(100_000) });
+    assert.throws(() => parseDayAheadPrices(text, DATE), { code: 'UNKNOWN_FORMAT' });
+  });
+
   it('accepts numeric strings', () => {
     assert.equal(parsePrices(FLAT_PRICES.with(0, '6800.50'))[0].priceUahPerMWh, 6800.5);
   });

@@ -1,13 +1,13 @@
 import { getLocalDate, KYIV_TIME_ZONE, SECOND_MS } from '@komora/domain/time';
-import { load } from 'cheerio';
 import { array, lazy, object, string } from 'yup';
+import { extractText, parseHtml } from '../html.js';
 import {
   createFormatError,
   createMissingDataError,
   parseJson,
   validatePayload,
 } from '../payloads.js';
-import { extractText } from './htmlText.js';
+import { omitScheduleClauses, toNotice } from './noticeText.js';
 import { buildDay, buildRecordSchema, buildSchedule } from './scheduleDays.js';
 
 // Minutes of the hour that each code switches off.
@@ -22,7 +22,6 @@ const RANGE_BY_HOUR_CODE = {
 };
 const HOUR_KEYS = Array.from({ length: 24 }, (_, hour) => String(hour + 1));
 
-const MAX_NOTICE_LENGTH = 1000;
 const OUTAGE_NOTICE_PATTERN = /відключен|вимкнен/i;
 // Announcements use the nominative «екстрені»; «щоб уникнути екстрених…» is ordinary advice.
 const EMERGENCY_PATTERN = /(екстрен|аварійн)і (відключення|вимкнення)/i;
@@ -68,7 +67,7 @@ function extractPagePayload(html) {
   return {
     fact,
     preset: extractAssignedObject(html, 'preset'),
-    notice: { text: extractText(load(html)('.m-attention__text').first()) },
+    notice: { text: extractText(parseHtml(html)('.m-attention__text').first()) },
   };
 }
 
@@ -76,7 +75,8 @@ function announcesRegionalEmergency(notice) {
   return notice
     .split(/[.!\n]/)
     .filter(sentence => EMERGENCY_PATTERN.test(sentence))
-    .some(sentence => !NOT_IN_FORCE_PATTERN.test(sentence) && !PARTIAL_AREA_PATTERN.test(sentence));
+    .filter(sentence => !PARTIAL_AREA_PATTERN.test(sentence))
+    .some(sentence => !NOT_IN_FORCE_PATTERN.test(omitScheduleClauses(sentence)));
 }
 
 function toGroup(groupKey) {
@@ -113,7 +113,7 @@ export function parseDtekSchedule(text, { knownGroups = [], nowMs }) {
     isJson ? parseJson(text) : extractPagePayload(text),
   );
   const today = getLocalDate(nowMs, KYIV_TIME_ZONE);
-  const bannerText = payload.notice?.text?.normalize().trim().slice(0, MAX_NOTICE_LENGTH) ?? '';
+  const bannerText = toNotice(payload.notice?.text ?? '');
   // The banner also carries unrelated news, such as maintenance of the website.
   const notice = OUTAGE_NOTICE_PATTERN.test(bannerText) ? bannerText : null;
 

@@ -1,10 +1,13 @@
-import { addDays, getLocalDate, KYIV_TIME_ZONE, toWallClock } from '@komora/domain/time';
+import { addDays, KYIV_TIME_ZONE, toWallClock } from '@komora/domain/time';
+import { splitLines } from '../html.js';
 import { createFormatError } from '../payloads.js';
+import { EMERGENCY_WORD_PATTERN, omitScheduleClauses, toNotice } from './noticeText.js';
 import { MINUTES_PER_DAY, parseRowRanges, parseTimeRange } from './scheduleDays.js';
 
 const MONTHS =
   'січня|лютого|березня|квітня|травня|червня|липня|серпня|вересня|жовтня|листопада|грудня';
 const DAY_OF_MONTH_PATTERN = new RegExp(`(?<!\\d)(\\d{1,2}) (?:${MONTHS})`, 'i');
+const WEEKDAY_PATTERN = /понеділок|вівторок|середу|четвер|п.ятницю|суботу|неділю/i;
 const CANDIDATE_DAY_OFFSETS = [0, 1, 2, -1];
 
 // Tomorrow's schedule is normally posted from 19:00.
@@ -21,27 +24,38 @@ const ROW_FORMAT = {
 const HOURLY_SCHEDULE_PATTERN = /погодинн|ГПВ/i;
 const EMERGENCY_PATTERN = /(аварійн|екстрен)(і|их) (відключен|вимкнен|обмежен)/i;
 const IN_FORCE_PATTERN = /застосов|запроваджен|введен|діють/i;
+const REPLACED_BY_EMERGENCY_PATTERN = /замінен\p{L} (на )?(графік\p{L}+ )?(аварійн|екстрен)/iu;
+const REPLACED_PATTERN = /замінен/i;
 const CANCELLED_PATTERN =
-  /скасован|відмінен|припинен|замінен|не (застосову|планують|прогнозують|діятимуть|буд)/i;
-const UNTIL_PATTERN = /до (\d{1,2}:\d{2})/;
-const FROM_PATTERN = /з (\d{1,2}:\d{2})/i;
+  /скасован|відмінен|припинен|не (застосову|планують|прогнозують|діятимуть|буд)/i;
+const NOT_CANCELLED_PATTERN = /не (буд\p{L}+ )?(скасован|відмінен|припинен)/iu;
+const UNTIL_PATTERN = /до ((?:[01]?\d|2[0-3]):[0-5]\d|24:00)/i;
+const FROM_PATTERN = /з ((?:[01]?\d|2[0-3]):[0-5]\d)/i;
+// A number or a word that limits a cancellation to some hours, groups or consumers.
+const QUALIFIER_PATTERN = /\d|черг|частин|район|громад|промислов/i;
 const GREETING_PATTERN = /^\P{L}*(шановні \p{L}+|увага)\P{L}*$/iu;
 
-/** Resolves the date from the day of the month alone, because the month is sometimes wrong. */
-function resolveDate(text, post, defaultDayOffset) {
-  const postDate = getLocalDate(post.postedAtMs, KYIV_TIME_ZONE);
-  const dayOfMonth = DAY_OF_MONTH_PATTERN.exec(text)?.[1];
-  if (!dayOfMonth) {
-    const undatedOffset = /сьогодні/i.test(text) ? 0 : defaultDayOffset;
-    return addDays(postDate, /завтра/i.test(text) ? 1 : undatedOffset);
+/** Returns the day of the month that `text` names, preferring one after a weekday, or undefined. */
+function findDayOfMonth(text) {
+  const fromWeekday = text.slice(Math.max(0, text.search(WEEKDAY_PATTERN)));
+  return (DAY_OF_MONTH_PATTERN.exec(fromWeekday) ?? DAY_OF_MONTH_PATTERN.exec(text))?.[1];
+}
+
+/**
+ * Resolves the date from the day of the month alone, because the month is sometimes wrong. Returns
+ * undefined if that day is not near `postDate`.
+ */
+function resolveDate(text, { postDate, defaultDate }) {
+  const dayOfMonth = findDayOfMonth(text);
+  if (dayOfMonth) {
+    return CANDIDATE_DAY_OFFSETS.map(dayOffset => addDays(postDate, dayOffset)).find(
+      date => Number(date.slice(-2)) === Number(dayOfMonth),
+    );
   }
-  const date = CANDIDATE_DAY_OFFSETS.map(dayOffset => addDays(postDate, dayOffset)).find(
-    candidate => Number(candidate.slice(-2)) === Number(dayOfMonth),
-  );
-  if (!date) {
-    throw createFormatError(`post ${post.id} of ${postDate} names day ${dayOfMonth} of the month`);
+  if (/завтра/i.test(text)) {
+    return addDays(postDate, 1);
   }
-  return date;
+  return /сьогодні/i.test(text) ? postDate : defaultDate;
 }
 
 function parseRow(line) {
@@ -53,32 +67,79 @@ function parseRow(line) {
   return groupList.match(/\d+\.\d/g).map(group => [group, ranges]);
 }
 
-function parseScheduleAnnouncement(lines, post) {
-  const firstRowIndex = lines.findIndex(line => ROW_PATTERN.test(line));
-  if (firstRowIndex === -1) {
-    throw createFormatError(`post ${post.id} announces outage hours but has no group rows`);
+/** Returns the ranges of each group that `lines` list. */
+function parseRows(lines) {
+  const rows = lines.filter(line => /^\d/.test(line) || ROW_PATTERN.test(line)).flatMap(parseRow);
+  const rangesByGroup = new Map(rows);
+  if (rows.length === 0) {
+    throw createFormatError('a post announces outage hours but has no group rows');
   }
-  const introduction = lines.slice(0, firstRowIndex).join(' ');
-  const isEvening = toWallClock(post.postedAtMs, KYIV_TIME_ZONE).hour() >= EVENING_HOUR;
-  const rowLines = lines
-    .slice(firstRowIndex)
-    .filter(line => /^\d/.test(line) || ROW_PATTERN.test(line));
-  return {
-    type: 'schedule',
-    date: resolveDate(introduction, post, isEvening && !/оновлен/i.test(introduction) ? 1 : 0),
-    // Deferred, so that a typo in a post that was replaced or has expired blocks nothing.
-    parseRows: () => new Map(rowLines.flatMap(parseRow)),
-  };
+  // The second row is probably another group's, which would otherwise have no outages.
+  if (rangesByGroup.size < rows.length) {
+    throw createFormatError(
+      `a group has two rows among ${rows.map(([group]) => group).join(', ')}`,
+    );
+  }
+  return rangesByGroup;
 }
 
-function parseCancellation(headline, post) {
-  const date = resolveDate(headline, post, 0);
+/** Returns `error` in place of `rows` for an unreadable post, which a later one may replace. */
+function parseScheduleAnnouncement(lines, { id, postedAtMs, postDate }) {
+  const firstRowIndex = lines.findIndex(line => ROW_PATTERN.test(line));
+  const introductionLength = firstRowIndex === -1 ? lines.length : firstRowIndex;
+  const introduction = lines.slice(0, introductionLength).join(' ');
+  const isEvening = toWallClock(postedAtMs, KYIV_TIME_ZONE).hour() >= EVENING_HOUR;
+  const defaultDate = addDays(postDate, isEvening && !/оновлен/i.test(introduction) ? 1 : 0);
+  const date = resolveDate(introduction, { postDate, defaultDate });
+  if (!date) {
+    const reason = `post ${id} of ${postDate} names day ${findDayOfMonth(introduction)} of the month`;
+    return { type: 'schedule', date: defaultDate, error: createFormatError(reason) };
+  }
+  try {
+    return { type: 'schedule', date, rows: parseRows(lines.slice(introductionLength)) };
+  } catch (error) {
+    return { type: 'schedule', date, error };
+  }
+}
+
+/** Returns null unless the whole `headline` is understood, so that doubt keeps the schedule. */
+function parseCancellation(headline, { postDate }) {
+  const date = resolveDate(headline, { postDate, defaultDate: postDate });
+  const unreadText = [DAY_OF_MONTH_PATTERN, FROM_PATTERN, UNTIL_PATTERN].reduce(
+    (text, pattern) => text.replace(pattern, ''),
+    headline,
+  );
+  if (!date || QUALIFIER_PATTERN.test(unreadText) || EMERGENCY_WORD_PATTERN.test(headline)) {
+    return null;
+  }
   const range = parseTimeRange(
     FROM_PATTERN.exec(headline)?.[1] ?? '0:00',
     UNTIL_PATTERN.exec(headline)?.[1] ?? '24:00',
   );
   const coversWholeDay = range.startMinute === 0 && range.endMinute === MINUTES_PER_DAY;
   return { type: 'cancellation', date, range, coversWholeDay };
+}
+
+function statesCancellation(text) {
+  return CANCELLED_PATTERN.test(text) && !NOT_CANCELLED_PATTERN.test(text);
+}
+
+function parseEmergency(headline) {
+  const emergencyStart = {
+    type: 'emergencyStart',
+    notice: toNotice(headline.replace(/^\P{L}+/u, '')),
+  };
+  if (REPLACED_BY_EMERGENCY_PATTERN.test(headline)) {
+    return emergencyStart;
+  }
+  const text = omitScheduleClauses(headline);
+  if (!EMERGENCY_PATTERN.test(text)) {
+    return null;
+  }
+  if (statesCancellation(text) || REPLACED_PATTERN.test(text)) {
+    return { type: 'emergencyEnd' };
+  }
+  return IN_FORCE_PATTERN.test(text) ? emergencyStart : null;
 }
 
 function isScheduleLine(line) {
@@ -91,11 +152,7 @@ function isScheduleLine(line) {
  * for other news.
  */
 export function parseAnnouncement(post) {
-  const lines = post.text
-    .normalize()
-    .split('\n')
-    .map(line => line.replace(/\s+/g, ' ').trim())
-    .filter(Boolean);
+  const lines = splitLines(post.text.normalize());
   if (lines.some(isScheduleLine)) {
     return parseScheduleAnnouncement(lines, post);
   }
@@ -105,13 +162,6 @@ export function parseAnnouncement(post) {
   if (/\?|чому|що таке/i.test(headline)) {
     return null;
   }
-  if (EMERGENCY_PATTERN.test(headline) && CANCELLED_PATTERN.test(headline)) {
-    return { type: 'emergencyEnd' };
-  }
-  if (EMERGENCY_PATTERN.test(headline) && IN_FORCE_PATTERN.test(headline)) {
-    return { type: 'emergencyStart', notice: headline.replace(/^\P{L}+/u, '') };
-  }
-  const isCancellation = HOURLY_SCHEDULE_PATTERN.test(headline) && CANCELLED_PATTERN.test(headline);
-  // A cancellation for some groups must not clear the schedule of all.
-  return isCancellation && !/черг/i.test(headline) ? parseCancellation(headline, post) : null;
+  const isCancellation = HOURLY_SCHEDULE_PATTERN.test(headline) && statesCancellation(headline);
+  return parseEmergency(headline) ?? (isCancellation ? parseCancellation(headline, post) : null);
 }

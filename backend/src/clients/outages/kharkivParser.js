@@ -1,14 +1,11 @@
 import { addDays, getLocalDate, HOUR_MS, KYIV_TIME_ZONE, toInstantMs } from '@komora/domain/time';
 import { parseAnnouncement } from './kharkivAnnouncements.js';
+import { updateOmittedDates } from './kharkivGroups.js';
 import { parseKharkivPosts } from './kharkivPosts.js';
 import { buildDay, buildSchedule } from './scheduleDays.js';
 
 // The end of an emergency is rarely announced. It counts until midnight, and at least this long.
 const MIN_EMERGENCY_DURATION_MS = 6 * HOUR_MS;
-
-// The channel has no list of groups, and a post may name only the affected ones. Groups that posts
-// name are added to these.
-const INITIAL_GROUPS = [1, 2, 3, 4, 5, 6].flatMap(queue => [`${queue}.1`, `${queue}.2`]);
 
 /** Returns the start of the Kyiv day `dayCount` days before `nowMs`. */
 export function getEarlierDayStartMs(nowMs, dayCount) {
@@ -30,16 +27,15 @@ function replayPosts(posts) {
   let emergency = null;
   for (const post of posts) {
     const { type, date, ...announcement } = parseAnnouncement(post) ?? {};
-    const postDate = getLocalDate(post.postedAtMs, KYIV_TIME_ZONE);
     if (type === 'schedule') {
-      planByDate.set(date, { parseRows: announcement.parseRows, cancelledRanges: [] });
-      emergency = date === postDate ? null : emergency;
+      planByDate.set(date, { ...announcement, cancelledRanges: [] });
+      emergency = date === post.postDate ? null : emergency;
     } else if (type === 'cancellation' && announcement.coversWholeDay) {
-      planByDate.set(date, { parseRows: () => new Map(), cancelledRanges: [] });
+      planByDate.set(date, { rows: new Map(), cancelledRanges: [] });
     } else if (type === 'cancellation') {
       planByDate.get(date)?.cancelledRanges.push(announcement.range);
     } else if (type === 'emergencyStart') {
-      emergency = { date: postDate, startMs: post.postedAtMs, notice: announcement.notice };
+      emergency = { date: post.postDate, startMs: post.postedAtMs, notice: announcement.notice };
     } else if (type === 'emergencyEnd') {
       emergency = null;
     }
@@ -47,32 +43,47 @@ function replayPosts(posts) {
   return { planByDate, emergency };
 }
 
+/** Lists the plans from yesterday on. An unreadable one fails the fetch until its day is over. */
+function listRecentPlans(planByDate, today) {
+  const plans = [...planByDate]
+    .map(([date, plan]) => ({ ...plan, date }))
+    .sort((first, second) => first.date.localeCompare(second.date));
+  const unreadablePlan = plans.find(({ date, error }) => error && date >= today);
+  if (unreadablePlan) {
+    throw unreadablePlan.error;
+  }
+  return plans.filter(({ date, error }) => !error && date >= addDays(today, -1));
+}
+
+function buildPlanDays({ date, rows, cancelledRanges }, groups) {
+  // A post from before a renumbering says nothing about the new groups.
+  const isRenumbered = [...rows.keys()].some(group => !groups.includes(group));
+  return groups.map(group =>
+    isRenumbered && !rows.has(group)
+      ? buildDay({ group, date, status: 'unpublished' })
+      : buildDay({
+          group,
+          date,
+          ranges: cancelledRanges.reduce(subtractRange, rows.get(group) ?? []),
+        }),
+  );
+}
+
 /** Builds the schedule from yesterday on, as the channel's `posts` stated it at `nowMs`. */
-export function buildKharkivSchedule(posts, { knownGroups = [], nowMs }) {
+export function buildKharkivSchedule(posts, { parserState, nowMs }) {
   const today = getLocalDate(nowMs, KYIV_TIME_ZONE);
   const oldestPostMs = getEarlierDayStartMs(nowMs, 2);
   const { planByDate, emergency } = replayPosts(
     posts.filter(({ postedAtMs }) => oldestPostMs <= postedAtMs && postedAtMs <= nowMs),
   );
-  const plans = [...planByDate]
-    .filter(([date]) => date >= addDays(today, -1))
-    .map(([date, { parseRows, cancelledRanges }]) => ({
-      date,
-      rows: parseRows(),
-      cancelledRanges,
-    }));
-  const listedGroups = plans.flatMap(({ rows }) => [...rows.keys()]);
-  const groups = [...new Set([...INITIAL_GROUPS, ...knownGroups, ...listedGroups])];
-  const days = plans.flatMap(({ date, rows, cancelledRanges }) =>
-    groups.map(group =>
-      buildDay({
-        group,
-        date,
-        ranges: cancelledRanges.reduce(subtractRange, rows.get(group) ?? []),
-      }),
-    ),
-  );
-  const schedule = buildSchedule(days, { fallbackGroups: groups, nowMs });
+  const plans = listRecentPlans(planByDate, today);
+  const omittedDatesByGroup = updateOmittedDates(parserState?.omittedDatesByGroup, plans);
+  const groups = Object.keys(omittedDatesByGroup);
+  const days = plans.flatMap(plan => buildPlanDays(plan, groups));
+  const schedule = {
+    ...buildSchedule(days, { fallbackGroups: groups, nowMs }),
+    parserState: { omittedDatesByGroup },
+  };
 
   const isEmergency =
     emergency &&

@@ -1,7 +1,7 @@
-import { load } from 'cheerio';
+import { getLocalDate, KYIV_TIME_ZONE } from '@komora/domain/time';
 import { array, number, object, string } from 'yup';
+import { extractText, parseHtml } from '../html.js';
 import { createMissingDataError, instantSchema, parseJson, validatePayload } from '../payloads.js';
-import { extractText } from './htmlText.js';
 
 const postListSchema = array(
   object({
@@ -14,7 +14,7 @@ const postListSchema = array(
   .required();
 
 function extractPagePosts(html) {
-  const $ = load(html);
+  const $ = parseHtml(html);
   return $('[data-post]')
     .toArray()
     .map(element => ({
@@ -27,9 +27,14 @@ function extractPagePosts(html) {
     }));
 }
 
+function toPost({ id, posted_at: postedAt, text }) {
+  const postedAtMs = Date.parse(postedAt);
+  return { id, postedAtMs, postDate: getLocalDate(postedAtMs, KYIV_TIME_ZONE), text };
+}
+
 /**
- * Reads `{id, postedAtMs, text}`, oldest first, from the channel's page, from the markup of one
- * post, or from a JSON list of `{id, posted_at, text}`.
+ * Reads `{id, postedAtMs, postDate, text}`, oldest first, from the channel's page, from the markup
+ * of one post, or from a JSON list of `{id, posted_at, text}`.
  */
 export function parseKharkivPosts(text) {
   const isJson = /^\s*[[{]/.test(text);
@@ -37,7 +42,5 @@ export function parseKharkivPosts(text) {
   if (!posts.some(post => post.text)) {
     throw createMissingDataError(text, 'the payload has no channel posts with text');
   }
-  return posts
-    .map(post => ({ id: post.id, postedAtMs: Date.parse(post.posted_at), text: post.text }))
-    .sort((first, second) => first.postedAtMs - second.postedAtMs);
+  return posts.map(toPost).sort((first, second) => first.postedAtMs - second.postedAtMs);
 }

@@ -1,8 +1,7 @@
 import { addDays, getLocalDate, KYIV_TIME_ZONE, toWallClock } from '@komora/domain/time';
-import { load } from 'cheerio';
 import { array, object, string } from 'yup';
+import { extractText, parseHtml } from '../html.js';
 import { createFormatError, parseJson, validatePayload } from '../payloads.js';
-import { extractText } from './htmlText.js';
 import { buildDay, buildSchedule, parseRowRanges } from './scheduleDays.js';
 
 const TITLE_PATTERN = /Графік погодинних відключень на (\d{2}\.\d{2}\.\d{4})/i;
@@ -35,7 +34,7 @@ function toIsoDate(dottedDate) {
 
 /** Reads an item's text and, where stated, its date and `revisedAt` as "YYYY-MM-DD HH:mm". */
 function readRevision({ rawHtml, description }) {
-  const text = extractText(load(`${description ?? ''}\n${rawHtml ?? ''}`).root()).normalize();
+  const text = extractText(parseHtml(`${description ?? ''}\n${rawHtml ?? ''}`).root()).normalize();
   const dottedDate = (CANCELLATION_PATTERN.exec(text) ?? TITLE_PATTERN.exec(text))?.[1];
   const [, revisionTime, revisionDate] = REVISION_PATTERN.exec(text) ?? [];
   return {

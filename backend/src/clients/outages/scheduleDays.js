@@ -11,6 +11,7 @@ import { lazy, object } from 'yup';
 import { createFormatError } from '../payloads.js';
 
 // Every parser returns a schedule: {groups, days: [{group, date, status, windows}], notice}.
+// It may add a `parserState`, which is stored and handed to its next run.
 
 export const MINUTES_PER_DAY = 1440;
 

@@ -50,7 +50,10 @@ async function fetchMykolaivSchedule(baseUrl, options) {
   return parseMykolaivSchedule(text, { ...options, queuesText, timeSeriesText });
 }
 
-/** `fetchSchedule(url, options)` and `parseSchedule(text, options)` take `{knownGroups, nowMs}`. */
+/**
+ * The `options` of `fetchSchedule(url, options)` and `parseSchedule(text, options)` are `nowMs`, and
+ * the `knownGroups` and `parserState` of the previous schedule.
+ */
 export const OUTAGE_SOURCES = {
   yasno: { fetchSchedule: fetchYasnoSchedule, parseSchedule: parseYasnoSchedule },
   dtek: { fetchSchedule: fetchDtekSchedule, parseSchedule: parseDtekSchedule },

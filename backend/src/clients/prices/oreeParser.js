@@ -1,9 +1,9 @@
 import { HOUR_MS, KYIV_TIME_ZONE, getDayRange, toIsoString } from '@komora/domain/time';
-import { load as loadHtml } from 'cheerio';
 import { array, object, string } from 'yup';
+import { parseHtml } from '../html.js';
 import { createFormatError, parseJson, validatePayload } from '../payloads.js';
 
-const EMPTY_REPLY_PATTERN = /^\s*(\[\]|\{\})?\s*$/;
+const EMPTY_REPLIES = ['', '[]', '{}'];
 const PRICE_PATTERN = /^-?\d{1,9}(\.\d+)?$/;
 const PRICE_CELL_SELECTOR = 'tr.ranges-info > td:nth-child(3)';
 
@@ -17,7 +17,7 @@ function listPriceValues({ pricesData, html }) {
   if (pricesData) {
     return pricesData;
   }
-  const select = loadHtml(html ?? '');
+  const select = parseHtml(html ?? '');
   return select(PRICE_CELL_SELECTOR)
     .toArray()
     .map(cell => select(cell).text());
@@ -36,7 +36,7 @@ function parsePrice(value, index) {
  * `[{start, priceUahPerMWh}]`, which is empty for an unpublished day. Throws a SourceError.
  */
 export function parseDayAheadPrices(text, date) {
-  if (EMPTY_REPLY_PATTERN.test(text)) {
+  if (EMPTY_REPLIES.includes(text.trim())) {
     return [];
   }
   const prices = listPriceValues(validatePayload(replySchema, parseJson(text))).map(parsePrice);
