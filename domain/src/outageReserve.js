@@ -12,8 +12,10 @@ import { DAY_MS, HOUR_MS, toRange } from './time.js';
 const RESERVE_MARGIN_FACTOR = 1.25;
 
 const CHARGE_TIME_MARGIN_FACTOR = 1.2;
-const HOLD_BAND_PCT = 2;
 const HOLD_HYSTERESIS_PCT = 1;
+
+/** Up to this far above the target, "Charge before outages" lets no automation discharge. */
+export const HOLD_BAND_PCT = 2;
 
 /** Returns the load's expected energy during `window` (`{start, end}`); null without a profile. */
 export function calculateOutageEnergyKWh(window, { loadProfileKW, timezone }) {

@@ -200,6 +200,13 @@ describe('optimisePlan: outages', () => {
     assert.equal(Math.round(socPct), 45);
   });
 
+  it('ends a discharge above the SOC at which the gateway holds the reserve', async () => {
+    const site = { chargeBeforeOutages: true };
+    const { socCurve } = await planHours([1, 1, 15, 15, 4, 4], { outages, site });
+    const { socPct } = socCurve.find(({ ts }) => ts === outages.windows[0].start);
+    assert.equal(Math.round(socPct), 48);
+  });
+
   it('waits for the recharge that a user discharge after the outage prolongs', async () => {
     const { slots } = await planHours([4, 4, 4, 4, 4, 4, 4, 15, 15, 1], {
       outages,

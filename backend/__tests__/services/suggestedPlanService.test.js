@@ -107,6 +107,12 @@ describe('acceptPlan', () => {
     assert.deepEqual((await getSuggestion(testSite)).plan, { ...testSite.plan, isAccepted: true });
   });
 
+  it('accepts an upper-case planId', async () => {
+    const { sendAsOwner, plan } = await createPlannedSite();
+    const body = { planId: plan.id.toUpperCase() };
+    assert.equal((await sendAsOwner('post', '/suggested-plan/accept', body)).status, 200);
+  });
+
   it('changes nothing when repeated', async () => {
     const { acceptPlan } = await createPlannedSite();
     const { body: expectedSlots } = await acceptPlan();

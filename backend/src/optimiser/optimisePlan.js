@@ -1,4 +1,3 @@
-import { toChargedPct, toDischargedPct } from '@komora/domain/batteryEstimates';
 import { listOutageReserves } from '@komora/domain/outageReserve';
 import { getPriceRange } from '@komora/domain/prices';
 import { calculateSaving } from '@komora/domain/saving';
@@ -15,14 +14,11 @@ import {
   toSocCurve,
 } from './planForecast.js';
 import { mergeIntoDrafts } from './slotMerging.js';
-import { applyPower, findPowerKW, sumEnergyKWh } from './slotPower.js';
 import { explainSlot } from './slotReasons.js';
+import { toSlots } from './slotRounding.js';
 
 // Time to accept the plan and deliver it to the gateway before its first slot.
 const MIN_LEAD_MS = 3 * MINUTE_MS;
-
-const POWER_STEPS_PER_KW = 100;
-const MIN_SLOT_CAPACITY_SHARE = 0.01;
 
 // The gateway recharges to a whole SOC point after an outage, which can cost the next reserve one.
 const MAX_UNREPORTED_SHORTFALL_PCT = 1.001;
@@ -53,46 +49,6 @@ function solvePeriods(scenario) {
     finalSocPct: Math.min(socPct, forecastSocAt(baseline, [], range.endMs)),
     scenario,
   });
-}
-
-/** Rounds with `roundSteps`; toFixed keeps a solver result such as 4.9999999999 kW at 5 kW. */
-function roundPowerKW(powerKW, roundSteps) {
-  return roundSteps(Number((powerKW * POWER_STEPS_PER_KW).toFixed(6))) / POWER_STEPS_PER_KW;
-}
-
-/**
- * Returns the power that takes the battery from `socPct` to `targetSocPct`. Rounding favours the
- * higher SOC, up to `socMax`, so that it never costs part of a reserve.
- */
-function selectPowerKW(draft, { socPct, targetSocPct }, scenario) {
-  if (draft.action === 'discharge') {
-    const energyKWh = (socPct - targetSocPct) / toDischargedPct(1, scenario);
-    return roundPowerKW(findPowerKW(draft, energyKWh), Math.floor);
-  }
-  const [powerKW, maxPowerKW] = [targetSocPct, scenario.telemetry.socMax].map(endSocPct =>
-    findPowerKW(draft, (endSocPct - socPct) / toChargedPct(1, scenario)),
-  );
-  return Math.min(roundPowerKW(powerKW, Math.ceil), roundPowerKW(maxPowerKW, Math.floor));
-}
-
-/**
- * Gives each draft its power and drops the negligible ones. A slot aims at the solved SOC, not at
- * the solved energy, so that it makes up for rounding and for dropped slots before it.
- */
-function toSlots(drafts, scenario) {
-  const minEnergyKWh = scenario.site.capacityKWh * MIN_SLOT_CAPACITY_SHARE;
-  const slots = [];
-  for (const draft of drafts) {
-    const { action, startMs, endMs, periods } = draft;
-    const socPct = forecastSocAt(scenario, slots, startMs);
-    const targetSocPct = periods.at(-1).endSocPct;
-
-    const powerKW = selectPowerKW(draft, { socPct, targetSocPct }, scenario);
-    if (sumEnergyKWh(applyPower(draft, powerKW)) >= minEnergyKWh) {
-      slots.push({ start: toIsoString(startMs), end: toIsoString(endMs), action, powerKW });
-    }
-  }
-  return slots;
 }
 
 function listReserveShortfalls(scenario, slots) {

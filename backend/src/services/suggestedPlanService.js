@@ -72,7 +72,7 @@ export async function acceptPlan(context, { siteId, planId }) {
   const inputs = await loadPlanInputs(context, { siteId });
   assertNoViolation(validateScheduleMode(inputs.telemetry.mode));
   const plan = await planRepository.findSuggestedPlan(context.pool, { siteId });
-  if (plan?.id !== planId || !(await applyPlan(context.pool, plan, inputs))) {
+  if (plan?.id !== planId.toLowerCase() || !(await applyPlan(context.pool, plan, inputs))) {
     await enqueueReplan(context.pool, siteId);
     throw new RequestError(409, 'PLAN_STALE', `Plan ${planId} is stale and is being recalculated`);
   }
