@@ -51,6 +51,16 @@ describe('a grid outage', () => {
     assert.equal((await site.runCycle()).runningAction.origin, 'outageRecharge');
   });
 
+  for (const [controlEnabled, expectedSocPct] of [
+    [true, 50],
+    [false, null],
+  ]) {
+    it(`reports rechargeSocPct ${expectedSocPct} when controlEnabled is ${controlEnabled}`, async t => {
+      const site = await startControlledSite(t, { controlEnabled, battery: { gridOnline: false } });
+      assert.equal((await site.runCycleAfter(60)).rechargeSocPct, expectedSocPct);
+    });
+  }
+
   it('raises GRID_LOST, then GRID_RESTORED with its duration', async t => {
     const site = await startControlledSite(t);
     await runOutage(site, 10);

@@ -1,4 +1,4 @@
-import { getImportHeadroomKW } from './powerLimit.js';
+import { getMeasuredHeadroomKW } from './powerLimit.js';
 import { SOC_HYSTERESIS_PCT } from './suspension.js';
 
 const RESERVE_ORIGINS = ['backupReserve', 'outagePrecharge'];
@@ -21,7 +21,7 @@ export function selectDeviceReserve(reserveSocPct, snapshot, previousSelection) 
   // The inverter would discharge everything above the reserve.
   const hasSurplus = telemetry.socPct >= reserveSocPct + SOC_HYSTERESIS_PCT;
   const exceedsImportLimit =
-    telemetry.socPct < reserveSocPct && getImportHeadroomKW(snapshot) < powerKW;
+    telemetry.socPct < reserveSocPct && getMeasuredHeadroomKW(snapshot) < powerKW;
   // Switching back would let a noisy reading cause writes, so that waits for the next charge.
   const wasDisabled =
     previousSelection && isHoldingReserve(previousSelection) && !previousSelection.target.reserve;

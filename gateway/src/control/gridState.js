@@ -1,3 +1,4 @@
+import { getRechargeTargetPct } from '@komora/domain/outageReserve';
 import { MINUTE_MS } from '@komora/domain/time';
 import { isWithinDuration } from '../duration.js';
 
@@ -7,10 +8,8 @@ const GRID_STABILIZATION_MS = 2 * MINUTE_MS;
 export const INITIAL_GRID_STATE = { online: null, changedAtMs: null, socBeforeOutagePct: null };
 
 /** Returns the SOC to recharge to after an outage, or null when no recharge is due. */
-export function getRechargeSocPct({ socBeforeOutagePct }, { socMin, socMax }) {
-  return socBeforeOutagePct === null
-    ? null
-    : Math.min(socMax, Math.max(socMin, Math.floor(socBeforeOutagePct)));
+export function getRechargeSocPct({ socBeforeOutagePct }, limits) {
+  return socBeforeOutagePct === null ? null : getRechargeTargetPct(socBeforeOutagePct, limits);
 }
 
 export function isGridStabilizing({ changedAtMs }, nowMs) {

@@ -1,3 +1,4 @@
+import { getImportHeadroomKW } from '@komora/domain/batteryEstimates';
 import { getChargeDeratingFactor } from '@komora/domain/temperature';
 import { MINUTE_MS } from '@komora/domain/time';
 import { isWithinDuration } from '../duration.js';
@@ -5,16 +6,10 @@ import { isWithinDuration } from '../duration.js';
 const POWER_STEP_KW = 0.25;
 const INCREASE_MARGIN_KW = 0.75;
 const INCREASE_DELAY_MS = 5 * MINUTE_MS;
-// The grid supplies more than the setpoint: conversion loses power, and an inverter that is
-// controlled by current draws more as the battery voltage rises.
-const USABLE_IMPORT_SHARE = 0.85;
 
-export function getImportHeadroomKW({ site, telemetry }) {
-  if (site.gridImportLimitKW === null) {
-    return Infinity;
-  }
-  const loadPowerKW = telemetry.loadPowerKW ?? site.gridImportLimitKW;
-  return Math.max(0, site.gridImportLimitKW - Math.max(0, loadPowerKW)) * USABLE_IMPORT_SHARE;
+/** An unknown load leaves no headroom on a site with an import limit. */
+export function getMeasuredHeadroomKW({ site, telemetry }) {
+  return getImportHeadroomKW(site, telemetry.loadPowerKW ?? site.gridImportLimitKW ?? 0);
 }
 
 function getAvailablePowerKW(action, { site, telemetry }) {
@@ -27,7 +22,7 @@ function getAvailablePowerKW(action, { site, telemetry }) {
     // Derating only slows charging; the temperature rule decides when it stops.
     Math.max(POWER_STEP_KW, site.maxPowerKW * deratingFactor),
     telemetry.chargeLimitKW ?? Infinity,
-    getImportHeadroomKW({ site, telemetry }),
+    getMeasuredHeadroomKW({ site, telemetry }),
   );
 }
 

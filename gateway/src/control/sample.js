@@ -1,5 +1,6 @@
 import { toIsoString } from '@komora/domain/time';
 import { isHoldingReserve } from './deviceReserve.js';
+import { getRechargeSocPct } from './gridState.js';
 
 const READING_FIELDS = [
   'socPct',
@@ -49,6 +50,8 @@ export function buildSample(state, { reading, nowMs, controlState }) {
     socMin,
     socMax,
     gridChangedAt: toNullableIsoString(state.grid.changedAtMs),
+    rechargeSocPct:
+      controlState === 'enabled' ? getRechargeSocPct(state.grid, { socMin, socMax }) : null,
     controlState,
     temperatureConditions: state.temperatureConditions,
     runningAction: buildRunningAction(state),
