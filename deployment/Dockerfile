@@ -2,6 +2,8 @@
 FROM node:20-bookworm-slim
 
 ENV NODE_ENV=production
+# With Node's default heap limit on a large host, V8 lets far more garbage accumulate.
+ENV NODE_OPTIONS=--max-old-space-size=1024
 WORKDIR /app
 
 COPY package.json package-lock.json .npmrc ./
