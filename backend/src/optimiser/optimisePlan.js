@@ -82,11 +82,11 @@ export async function optimisePlan(inputs) {
     range: { startMs: nowMs, endMs: getPlanEndMs(prices) },
   };
 
-  const bareSlots = toSlots(mergeIntoDrafts(await solvePeriods(scenario), site), scenario);
-  const forecast = forecastPlan(scenario, bareSlots, scenario.range.endMs);
-  const slots = bareSlots.map(slot => ({
+  const roundedSlots = toSlots(mergeIntoDrafts(await solvePeriods(scenario), site), scenario);
+  const forecast = forecastPlan(scenario, roundedSlots, scenario.range.endMs);
+  const slots = roundedSlots.map(slot => ({
     ...slot,
-    planReason: explainSlot(slot, { slots: bareSlots, forecast, scenario }),
+    planReason: explainSlot(slot, { slots: roundedSlots, forecast, scenario }),
     expectedFlows: listExpectedFlows(forecast, slot),
   }));
 

@@ -1,4 +1,4 @@
-import { enqueueReplan } from './jobRepository.js';
+import { enqueueBackgroundReplans } from './jobRepository.js';
 
 export async function findSuggestedPlan(db, { siteId }) {
   const { rows } = await db.query('SELECT plan FROM suggested_plans WHERE site_id = $1', [siteId]);
@@ -20,7 +20,8 @@ export async function enqueueAutomaticReplans(db, { priceZone } = {}) {
      WHERE auto_accept_plan AND price_zone = COALESCE($1, price_zone) ORDER BY id`,
     [priceZone],
   );
-  for (const { id } of rows) {
-    await enqueueReplan(db, id);
-  }
+  await enqueueBackgroundReplans(
+    db,
+    rows.map(row => row.id),
+  );
 }

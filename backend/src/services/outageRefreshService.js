@@ -4,12 +4,12 @@ import { DAY_MS, getLocalDate, KYIV_TIME_ZONE } from '@komora/domain/time';
 import { OUTAGE_SOURCES } from '../clients/outages/sources.js';
 import { REGIONS } from '../config/regions.js';
 import { withTransaction } from '../db/transaction.js';
-import { enqueueJob } from '../repositories/jobRepository.js';
+import { bumpGatewayConfig } from '../repositories/gatewayConfigRepository.js';
+import { enqueueBackgroundReplans, enqueueJob } from '../repositories/jobRepository.js';
 import * as outageScheduleRepository from '../repositories/outageScheduleRepository.js';
 import * as siteOutageRepository from '../repositories/siteOutageRepository.js';
-import { raiseAlarm } from './alarmService.js';
+import { raiseAlarms } from './alarmService.js';
 import { listRecentDays } from './regionService.js';
-import { propagateOutageChange } from './siteOutageService.js';
 import { refreshSource } from './sourceStatusService.js';
 
 const RETENTION_MS = 7 * DAY_MS;
@@ -91,12 +91,13 @@ export async function refreshOutageSources(context) {
 export function announceOutageChange({ pool, clock }, { regionId, group, alarms }) {
   return withTransaction(pool, async db => {
     const siteIds = await siteOutageRepository.listRegionSiteIds(db, { regionId, group });
-    await propagateOutageChange(db, siteIds);
-    for (const siteId of siteIds) {
-      for (const alarm of alarms) {
-        await raiseAlarm(db, { ...alarm, siteId, nowMs: clock.now() });
-      }
-    }
+    const nowMs = clock.now();
+    await bumpGatewayConfig(db, siteIds);
+    await enqueueBackgroundReplans(db, siteIds);
+    await raiseAlarms(
+      db,
+      siteIds.flatMap(siteId => alarms.map(alarm => ({ ...alarm, siteId, nowMs }))),
+    );
   });
 }
 

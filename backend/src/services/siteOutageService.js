@@ -16,12 +16,10 @@ import { serializeSiteOutages } from './outageSerializers.js';
 import { listRegions, loadGroupSchedule } from './regionService.js';
 import { getSite } from './siteService.js';
 
-/** Sends changed outages to the gateways of `siteIds` and has their plans recalculated. */
-export async function propagateOutageChange(db, siteIds) {
-  await bumpGatewayConfig(db, siteIds);
-  for (const siteId of siteIds) {
-    await enqueueReplan(db, siteId);
-  }
+/** Sends changed outages to the site's gateway and has its plan recalculated. */
+async function propagateOutageChange(db, siteId) {
+  await bumpGatewayConfig(db, [siteId]);
+  await enqueueReplan(db, siteId);
 }
 
 async function loadSiteOutages(context, { id: siteId, regionId, outageGroup, timezone }) {
@@ -63,7 +61,7 @@ export async function updateOutageSettings(context, { siteId, changes }) {
     if (regionId) {
       await siteOutageRepository.confirmGroup(db, { siteId });
     }
-    await propagateOutageChange(db, [siteId]);
+    await propagateOutageChange(db, siteId);
     return site;
   });
 }
@@ -82,7 +80,7 @@ export async function addMarkedWindow(context, { siteId, window }) {
     assertNoViolation(
       validateMarkedWindow(window, { markedWindows, timezone: site.timezone, nowMs }),
     );
-    await propagateOutageChange(db, [siteId]);
+    await propagateOutageChange(db, siteId);
     return siteOutageRepository.insertMarkedWindow(db, { siteId, ...window });
   });
 }
@@ -92,6 +90,6 @@ export function removeMarkedWindow({ pool }, { siteId, windowId }) {
     if (!(await siteOutageRepository.deleteMarkedWindow(db, { siteId, windowId }))) {
       throw createNotFoundError(`Outage window ${windowId}`);
     }
-    await propagateOutageChange(db, [siteId]);
+    await propagateOutageChange(db, siteId);
   });
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@komora/domain/time';
 import { withTransaction } from '../db/transaction.js';
 import * as slotRepository from '../repositories/slotRepository.js';
-import { raiseAlarm } from './alarmService.js';
+import { raiseAlarm, raiseAlarms } from './alarmService.js';
 
 const REPORT_TIMEOUT_MS = 15 * MINUTE_MS;
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -13,10 +13,10 @@ const ALARM_BY_STATUS = {
   failed: { code: 'SLOT_FAILED', severity: 'warning' },
 };
 
-function raiseSlotAlarm(db, slot, nowMs) {
+function buildSlotAlarm(slot, nowMs) {
   const { id: slotId, siteId, action, start, end, powerKW, energyKWh, message: reason } = slot;
   const params = { slotId, action, start, end, powerKW, energyKWh, reason };
-  return raiseAlarm(db, { ...ALARM_BY_STATUS[slot.status], siteId, params, nowMs });
+  return { ...ALARM_BY_STATUS[slot.status], siteId, params, nowMs };
 }
 
 /** Stores a gateway's results and raises one alert for each slot that has ended. */
@@ -28,7 +28,7 @@ export function storeSlotResults({ pool, clock }, { siteId, results }) {
     for (const result of results) {
       const slot = await slotRepository.updateSlotResult(db, { siteId, startsByMs, result });
       if (slot && slot.status !== 'running') {
-        await raiseSlotAlarm(db, slot, nowMs);
+        await raiseAlarm(db, buildSlotAlarm(slot, nowMs));
       }
     }
   });
@@ -39,9 +39,11 @@ export function failUnreportedSlots({ pool, clock }) {
   const nowMs = clock.now();
   return withTransaction(pool, async db => {
     const endedBeforeMs = nowMs - REPORT_TIMEOUT_MS;
-    for (const slot of await slotRepository.failUnreportedSlots(db, { endedBeforeMs })) {
-      await raiseSlotAlarm(db, slot, nowMs);
-    }
+    const slots = await slotRepository.failUnreportedSlots(db, { endedBeforeMs });
+    await raiseAlarms(
+      db,
+      slots.map(slot => buildSlotAlarm(slot, nowMs)),
+    );
   });
 }
 
