@@ -1,8 +1,11 @@
+import pLimit from 'p-limit';
 import { createNotifier } from './db/notifier.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createMetrics } from './metrics.js';
 import { createSessionAccessLoader } from './repositories/sessionAccessLoader.js';
+
+const CONFIG_BUILD_CONCURRENCY = 3;
 
 const systemClock = { now: () => Date.now() };
 
@@ -22,6 +25,7 @@ export function createContext({
     notifier,
     metrics: createMetrics(pool),
     sessionAccessLoader: createSessionAccessLoader(pool),
+    queueConfigBuild: pLimit(CONFIG_BUILD_CONCURRENCY),
   };
 }
 

@@ -63,6 +63,28 @@ describe('GET /alarms', () => {
     assert.equal(lastPage.nextCursor, null);
   });
 
+  it('merges more sites than a page has items without a gap or a repeat', async () => {
+    const operator = await createTestUser(context);
+    for (const agesMin of [[1, 2, 9], [2], [2, 3], [2, 8], [5]]) {
+      const { site, gateway } = await createTestSite(context);
+      await setMemberRole(context, { siteId: site.id, userId: operator.id, role: 'operator' });
+      for (const ageMin of agesMin) {
+        await uploadAlarm(gateway, { ts: toIsoString(clock.now() - ageMin * MINUTE_MS) });
+      }
+    }
+
+    const pagedAlarms = [];
+    let cursor;
+    do {
+      const page = await getBody(operator, '/alarms', { limit: 1, cursor });
+      pagedAlarms.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+
+    assert.equal(pagedAlarms.length, 9);
+    assert.deepEqual(pagedAlarms, await listAlarms(operator));
+  });
+
   it('names the field of a malformed cursor', async () => {
     const { owner } = await createTestSite(context);
 

@@ -57,6 +57,14 @@ describe('GET /gateway/updates', () => {
     assert.equal((await response).body.config.site.maxPowerKW, 8);
   });
 
+  it('delivers a command while configurations are queued', async t => {
+    t.mock.method(replicaWithoutWait.context, 'queueConfigBuild', () => new Promise(() => {}));
+    const home = await createOnlineSite(context);
+    const { id } = await postCommand(home);
+
+    assert.equal((await getUpdates(home, 0)).command.id, id);
+  });
+
   it('delivers a command that was posted to another replica', async () => {
     const home = await createOnlineSite(context);
     const { response } = await openGatewayPoll(backend, home);

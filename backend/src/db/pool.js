@@ -18,6 +18,9 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
     connectionTimeoutMillis: 5 * SECOND_MS,
     // Frees a connection whose server disappeared without a TCP reset.
     query_timeout: 60 * SECOND_MS,
+    // Cost estimates over many partitions would trigger JIT compilation, which takes longer than
+    // any query here.
+    options: '-c jit=off',
     types,
   });
   // An 'error' event without a listener ends the process. The pool discards the broken client by

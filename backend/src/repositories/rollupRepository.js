@@ -5,7 +5,8 @@ import { FIVE_MINUTE_ROLLUP_TABLE, HOURLY_ROLLUP_TABLE } from './telemetryTables
 // A longer interval between two samples is a gap, to which no energy or outage time is attributed.
 const MAX_SAMPLE_INTERVAL = `interval '${TELEMETRY_STALE_AFTER_MS} milliseconds'`;
 
-// Presents each sample of site $1 from instant $2 on as a rollup row of one sample.
+// Presents each sample as a rollup row of one sample. The enclosing query supplies `pending`, the
+// site and the instant from which to read.
 const SAMPLES_AS_ROLLUPS = `
   SELECT site_id, ts, 1 AS sample_count,
     num_nonnulls(battery_temp_c) AS temp_count, battery_temp_c AS temp_sum_c,
@@ -25,14 +26,14 @@ const SAMPLES_AS_ROLLUPS = `
       GREATEST(temp_c, cell_temp_min_c, cell_temp_max_c) AS hottest_c,
       ts - lag(ts) OVER (ORDER BY ts) AS elapsed
     FROM telemetry_samples
-    WHERE site_id = $1 AND ts >= $2::timestamptz - ${MAX_SAMPLE_INTERVAL}
+    WHERE site_id = pending.site_id AND ts >= pending.from_ts - ${MAX_SAMPLE_INTERVAL}
   ) AS samples,
   LATERAL (
     SELECT COALESCE(temp_c, (coldest_c + hottest_c) / 2) AS battery_temp_c,
       CASE WHEN elapsed <= ${MAX_SAMPLE_INTERVAL} THEN date_part('epoch', elapsed) ELSE 0 END
         AS duration_seconds
   ) AS derived
-  WHERE ts >= $2`;
+  WHERE ts >= pending.from_ts`;
 
 const AGGREGATE_BY_COLUMN = {
   sample_count: 'sum',
@@ -57,70 +58,88 @@ const AGGREGATE_BY_COLUMN = {
 };
 const ROLLUP_COLUMNS = Object.keys(AGGREGATE_BY_COLUMN);
 
-function buildBucketStartSql(bucketMs) {
-  return `date_bin('${bucketMs} milliseconds', ts, 'epoch')`;
+function buildBucketStartSql(bucketMs, column = 'ts') {
+  return `date_bin('${bucketMs} milliseconds', ${column}, 'epoch')`;
 }
 
 /**
  * Rebuilds the buckets of `table` from `sourceSql`. A stored bucket is kept if it has more samples
  * than the rebuilt one, which happens when a sample arrives after its neighbours have expired.
  */
-async function upsertRollups(db, { table, sourceSql, siteId, fromMs }) {
+async function upsertRollups(db, { table, sourceSql, siteIds }) {
   const aggregates = ROLLUP_COLUMNS.map(column => `${AGGREGATE_BY_COLUMN[column]}(${column})`);
-  await db.query({
-    name: `upsert_${table.name}`,
-    text: `
-      INSERT INTO ${table.name} AS stored (site_id, ts, ${ROLLUP_COLUMNS})
-      SELECT site_id, ${buildBucketStartSql(table.bucketMs)}, ${aggregates}
-      FROM (${sourceSql}) AS source GROUP BY 1, 2
-      ON CONFLICT (site_id, ts) DO UPDATE
-      SET ${ROLLUP_COLUMNS.map(column => `${column} = excluded.${column}`)}
-      WHERE excluded.sample_count >= stored.sample_count`,
-    values: [siteId, toIsoString(fromMs)],
-  });
-}
-
-export function upsertFiveMinuteRollups(db, { siteId, fromMs }) {
-  const table = FIVE_MINUTE_ROLLUP_TABLE;
-  return upsertRollups(db, { table, sourceSql: SAMPLES_AS_ROLLUPS, siteId, fromMs });
-}
-
-export function upsertHourlyRollups(db, { siteId, fromMs }) {
-  const sourceSql = `SELECT * FROM ${FIVE_MINUTE_ROLLUP_TABLE.name} WHERE site_id = $1 AND ts >= $2`;
-  return upsertRollups(db, { table: HOURLY_ROLLUP_TABLE, sourceSql, siteId, fromMs });
-}
-
-export async function listPendingSiteIds(db) {
-  const { rows } = await db.query(
-    'SELECT site_id FROM latest_telemetry WHERE pending_rollup_from IS NOT NULL',
+  await db.query(
+    `INSERT INTO ${table.name} AS stored (site_id, ts, ${ROLLUP_COLUMNS})
+     SELECT pending.site_id, buckets.*
+     FROM (
+       SELECT site_id, ${buildBucketStartSql(table.bucketMs, 'pending_rollup_from')} AS from_ts
+       FROM latest_telemetry WHERE site_id = ANY($1) AND pending_rollup_from IS NOT NULL
+     ) AS pending, LATERAL (
+       SELECT ${buildBucketStartSql(table.bucketMs)}, ${aggregates}
+       FROM (${sourceSql}) AS source GROUP BY 1
+     ) AS buckets
+     ON CONFLICT (site_id, ts) DO UPDATE
+     SET ${ROLLUP_COLUMNS.map(column => `${column} = excluded.${column}`)}
+     WHERE excluded.sample_count >= stored.sample_count`,
+    [siteIds],
   );
-  return rows.map(row => row.site_id);
+}
+
+export function upsertFiveMinuteRollups(db, { siteIds }) {
+  const table = FIVE_MINUTE_ROLLUP_TABLE;
+  return upsertRollups(db, { table, sourceSql: SAMPLES_AS_ROLLUPS, siteIds });
+}
+
+export function upsertHourlyRollups(db, { siteIds }) {
+  const sourceSql = `SELECT * FROM ${FIVE_MINUTE_ROLLUP_TABLE.name}
+    WHERE site_id = pending.site_id AND ts >= pending.from_ts`;
+  return upsertRollups(db, { table: HOURLY_ROLLUP_TABLE, sourceSql, siteIds });
+}
+
+/** Lists `{siteId, pendingMs}`, the length of the period that each site's rollups lack. */
+export async function listPendingSites(db) {
+  const { rows } = await db.query(
+    `SELECT site_id AS "siteId", date_part('epoch', ts - pending_rollup_from) * 1000 AS "pendingMs"
+     FROM latest_telemetry WHERE pending_rollup_from IS NOT NULL`,
+  );
+  return rows;
 }
 
 /** Returns the time of the oldest sample that the rollups lack, in epoch ms, or null. */
-export async function findPendingFromMs(db, { siteId, lockRow = false }) {
+export async function findPendingFromMs(db, { siteId }) {
   const { rows } = await db.query(
     `SELECT pending_rollup_from FROM latest_telemetry
-     WHERE site_id = $1 AND pending_rollup_from IS NOT NULL ${lockRow ? 'FOR UPDATE' : ''}`,
+     WHERE site_id = $1 AND pending_rollup_from IS NOT NULL`,
     [siteId],
   );
   return rows.length > 0 ? Date.parse(rows[0].pending_rollup_from) : null;
 }
 
-export async function clearPendingRollup(db, { siteId }) {
-  await db.query('UPDATE latest_telemetry SET pending_rollup_from = NULL WHERE site_id = $1', [
-    siteId,
+/** Locks in id order, which prevents a deadlock between concurrent runs. */
+export async function lockPendingRollups(db, { siteIds }) {
+  await db.query(
+    'SELECT FROM latest_telemetry WHERE site_id = ANY($1) ORDER BY site_id FOR NO KEY UPDATE',
+    [siteIds],
+  );
+}
+
+export async function clearPendingRollups(db, { siteIds }) {
+  await db.query('UPDATE latest_telemetry SET pending_rollup_from = NULL WHERE site_id = ANY($1)', [
+    siteIds,
   ]);
 }
 
 /** Selects site $1 from instant $3 on: rollups of `table` before instant $2, samples after it. */
 function buildCombinedSourceSql(table) {
   return `SELECT * FROM ${table.name} WHERE site_id = $1 AND ts >= $3 AND ts < $2
-    UNION ALL ${SAMPLES_AS_ROLLUPS}`;
+    UNION ALL SELECT samples.*
+    FROM (SELECT $1::uuid AS site_id, $2::timestamptz AS from_ts) AS pending,
+      LATERAL (${SAMPLES_AS_ROLLUPS}) AS samples`;
 }
 
+// Rounds to two decimals without the cast to numeric, which would take most of a query's time.
 function buildMeanSql(sumColumn, countColumn) {
-  return `round((sum(${sumColumn}) / NULLIF(sum(${countColumn}), 0))::numeric, 2)`;
+  return `round(100 * (sum(${sumColumn}) / NULLIF(sum(${countColumn}), 0))) / 100`;
 }
 
 /** Lists the buckets of `bucketMs` that have samples, from `startMs` on. */
@@ -136,6 +155,17 @@ export async function listHistoryPoints(db, { siteId, table, startMs, samplesFro
        ${buildMeanSql('load_sum_kw', 'load_count')} AS "loadPowerKW",
        round(sum(outage_seconds)) AS "outageSeconds"
      FROM (${buildCombinedSourceSql(table)}) AS source GROUP BY 1 ORDER BY 1`,
+    [siteId, toIsoString(samplesFromMs), toIsoString(startMs)],
+  );
+  return rows;
+}
+
+/** Lists `{ts, loadPowerKW}` for each hour that has samples, from `startMs` on. */
+export async function listHourlyLoads(db, { siteId, startMs, samplesFromMs }) {
+  const { rows } = await db.query(
+    `SELECT ${buildBucketStartSql(HOURLY_ROLLUP_TABLE.bucketMs)} AS ts,
+       ${buildMeanSql('load_sum_kw', 'load_count')} AS "loadPowerKW"
+     FROM (${buildCombinedSourceSql(HOURLY_ROLLUP_TABLE)}) AS source GROUP BY 1`,
     [siteId, toIsoString(samplesFromMs), toIsoString(startMs)],
   );
   return rows;

@@ -16,21 +16,33 @@ function selectAlarms(alarmRows) {
     WHERE site_members.user_id = $1 AND ${IS_VISIBLE}`;
 }
 
-/** Reads at most `limit` index entries per site, however many alarms the site has. */
-export async function listAlarms(db, { userId, siteId = null, source = null, before, limit }) {
-  const pageIds = `
-    SELECT newest.id
+const MATCHES_FILTERS = `${IS_VISIBLE} AND ($3::text IS NULL OR source = $3)
+  AND ($4::timestamptz IS NULL OR (alarms.ts, id) < ($4, $5::uuid))`;
+
+// If $6 sites have a matching alarm, their newest ones already fill a page, and nothing older
+// needs to be read. Either way a site costs at most $6 index entries, however many alarms it has.
+const SELECT_PAGE_IDS = `
+  WITH newest_sites AS (
+    SELECT site_id, newest.ts
     FROM site_members, LATERAL (
-      SELECT ts, id FROM alarms
-      WHERE alarms.site_id = site_members.site_id AND ${IS_VISIBLE}
-        AND ($3::text IS NULL OR source = $3)
-        AND ($4::timestamptz IS NULL OR (ts, id) < ($4, $5::uuid))
-      ORDER BY ts DESC, id DESC LIMIT $6
+      SELECT ts FROM alarms WHERE alarms.site_id = site_members.site_id AND ${MATCHES_FILTERS}
+      ORDER BY ts DESC LIMIT 1
     ) AS newest
-    WHERE site_members.user_id = $1 AND ($2::uuid IS NULL OR site_members.site_id = $2)
-    ORDER BY ts DESC, id DESC LIMIT $6`;
+    WHERE site_members.user_id = $1 AND ($2::uuid IS NULL OR site_id = $2)
+    ORDER BY ts DESC FETCH FIRST $6 ROWS WITH TIES
+  )
+  SELECT candidates.id
+  FROM newest_sites, LATERAL (
+    SELECT ts, id FROM alarms
+    WHERE alarms.site_id = newest_sites.site_id AND ${MATCHES_FILTERS}
+      AND ts >= (SELECT CASE WHEN count(*) >= $6 THEN min(ts) ELSE '-infinity' END FROM newest_sites)
+    ORDER BY ts DESC, id DESC LIMIT $6
+  ) AS candidates
+  ORDER BY candidates.ts DESC, id DESC LIMIT $6`;
+
+export async function listAlarms(db, { userId, siteId = null, source = null, before, limit }) {
   const { rows } = await db.query(
-    `${selectAlarms('alarms')} AND alarms.id = ANY(ARRAY(${pageIds}))
+    `${selectAlarms('alarms')} AND alarms.id = ANY(ARRAY(${SELECT_PAGE_IDS}))
      ORDER BY ts DESC, alarms.id DESC`,
     [userId, siteId, source, before?.ts, before?.id, limit],
   );

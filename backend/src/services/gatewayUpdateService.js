@@ -35,6 +35,17 @@ async function buildConfig(context, { siteId, version }) {
   };
 }
 
+/**
+ * A new outage schedule wakes thousands of gateways at once. Their configurations wait in a queue,
+ * so that the pool stays available to other requests; only one with a command skips it.
+ */
+function buildConfigUpdate(context, { commandId, signal, ...configKey }) {
+  if (commandId) {
+    return buildConfig(context, configKey);
+  }
+  return context.queueConfigBuild(() => (signal?.aborted ? null : buildConfig(context, configKey)));
+}
+
 /** Returns the command with its remaining lifetime, or null if it can no longer start. */
 async function findDeliverableCommand({ pool, clock }, { commandId }) {
   const command = await findCommand(pool, { commandId, nowMs: clock.now() });
@@ -55,7 +66,9 @@ export async function waitForUpdates(context, { gatewayKeyId, siteId, knownVersi
       gatewayKeyId,
     });
     const config =
-      version === knownVersion ? null : await buildConfig(context, { siteId, version });
+      version === knownVersion
+        ? null
+        : await buildConfigUpdate(context, { siteId, version, commandId, signal });
     const command = commandId && (await findDeliverableCommand(context, { commandId }));
     return command || config ? { command, config } : null;
   }

@@ -67,6 +67,8 @@ export async function listDailyEnergy(context, { siteId, dayCount }) {
 export async function getLoadProfile(context, { siteId }) {
   const { timezone } = await getSite(context, { siteId });
   const startMs = getBucketStartMs(context.clock.now() - LOAD_PROFILE_PERIOD_MS, HOUR_MS);
-  const points = await listPoints(context, { siteId, startMs, bucketMs: HOUR_MS });
-  return calculateLoadProfileKW(points, timezone);
+  const query = { siteId, table: HOURLY_ROLLUP_TABLE, startMs };
+  const samplesFromMs = await findSamplesFromMs(context, query);
+  const loads = await rollupRepository.listHourlyLoads(context.pool, { ...query, samplesFromMs });
+  return calculateLoadProfileKW(loads, timezone);
 }

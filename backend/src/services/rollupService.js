@@ -1,28 +1,39 @@
-import { getBucketStartMs } from '@komora/domain/history';
+import { HOUR_MS } from '@komora/domain/time';
 import { withTransaction } from '../db/transaction.js';
 import * as rollupRepository from '../repositories/rollupRepository.js';
-import { FIVE_MINUTE_ROLLUP_TABLE, HOURLY_ROLLUP_TABLE } from '../repositories/telemetryTables.js';
+import { FIVE_MINUTE_ROLLUP_TABLE } from '../repositories/telemetryTables.js';
 
-async function rollUpSite(db, siteId) {
-  // The row lock makes a concurrent upload wait, and then mark its own samples as pending.
-  const pendingFromMs = await rollupRepository.findPendingFromMs(db, { siteId, lockRow: true });
-  if (pendingFromMs === null) {
-    return;
+// The uploads of a batch's sites wait for its transaction, so a batch is limited by the time that
+// its samples cover: about 50 sites that are up to date, or one with a backlog.
+const BATCH_COVERAGE_MS = 8 * HOUR_MS;
+
+function splitIntoBatches(pendingSites) {
+  const batches = [];
+  let remainingMs = 0;
+  for (const { siteId, pendingMs } of pendingSites) {
+    // The first bucket is rebuilt from its start.
+    const coverageMs = pendingMs + FIVE_MINUTE_ROLLUP_TABLE.bucketMs;
+    if (coverageMs > remainingMs) {
+      batches.push([]);
+      remainingMs = BATCH_COVERAGE_MS;
+    }
+    batches.at(-1).push(siteId);
+    remainingMs -= coverageMs;
   }
-  await rollupRepository.upsertFiveMinuteRollups(db, {
-    siteId,
-    fromMs: getBucketStartMs(pendingFromMs, FIVE_MINUTE_ROLLUP_TABLE.bucketMs),
-  });
-  await rollupRepository.upsertHourlyRollups(db, {
-    siteId,
-    fromMs: getBucketStartMs(pendingFromMs, HOURLY_ROLLUP_TABLE.bucketMs),
-  });
-  await rollupRepository.clearPendingRollup(db, { siteId });
+  return batches;
+}
+
+async function rollUpSites(db, { siteIds }) {
+  // The lock makes a concurrent upload wait, and then mark its own samples as pending.
+  await rollupRepository.lockPendingRollups(db, { siteIds });
+  await rollupRepository.upsertFiveMinuteRollups(db, { siteIds });
+  await rollupRepository.upsertHourlyRollups(db, { siteIds });
+  await rollupRepository.clearPendingRollups(db, { siteIds });
 }
 
 /** Rebuilds each site's buckets from its oldest new sample on, so repeating it changes nothing. */
 export async function rollUpTelemetry({ pool }) {
-  for (const siteId of await rollupRepository.listPendingSiteIds(pool)) {
-    await withTransaction(pool, db => rollUpSite(db, siteId));
+  for (const siteIds of splitIntoBatches(await rollupRepository.listPendingSites(pool))) {
+    await withTransaction(pool, db => rollUpSites(db, { siteIds }));
   }
 }
