@@ -8,6 +8,7 @@ import { prepareDatabase } from './stack/prepareDatabase.js';
 import { readFreePort } from './stack/readFreePort.js';
 import { startMetro } from './stack/startMetro.js';
 import { startStack } from './stack/startStack.js';
+import { waitForStopRequest } from './stack/waitForStopRequest.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/komora';
@@ -59,14 +60,11 @@ async function startDevServices(env, cleanups) {
   return { stack, preview, metro };
 }
 
-// The listeners stay registered, because npm forwards a second copy of each terminal signal.
-const stopSignal = new Promise(resolve => {
-  ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, resolve));
-});
+const stopRequest = waitForStopRequest();
 const cleanups = createCleanupStack();
 try {
   printSummary(await startDevServices(loadEnvironment(), cleanups));
-  await stopSignal;
+  await stopRequest;
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;
