@@ -20,9 +20,8 @@ paths:
                   type: string
                   minLength: 1
                   maxLength: 320
-                  pattern: '^[^\x00]*$'
                 password: { $ref: '#/components/schemas/Password' }
-                deviceName: { type: string, maxLength: 100, pattern: '^[^\x00]*$' }
+                deviceName: { type: string, maxLength: 100 }
             example: { login: name@example.com, password: example-password, deviceName: Pixel 8 }
       responses:
         '200': { $ref: '#/components/responses/Tokens' }

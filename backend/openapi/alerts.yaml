@@ -275,8 +275,7 @@ components:
         ts: { $ref: './common.yaml#/components/schemas/Instant' }
         clearedAt:
           description: Null while the episode lasts. Equals `ts` for an event without duration.
-          type: [string, 'null']
-          format: date-time
+          $ref: './common.yaml#/components/schemas/NullableInstant'
         params: { type: object, maxProperties: 20 }
     Alarm:
       allOf:

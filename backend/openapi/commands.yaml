@@ -97,8 +97,7 @@ components:
         socMax: { type: [integer, 'null'] }
         expiresAt:
           description: In server time. The default and the cap are 20 s after receipt.
-          type: string
-          format: date-time
+          $ref: './common.yaml#/components/schemas/Instant'
     Command:
       type: object
       required:

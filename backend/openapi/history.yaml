@@ -8,6 +8,7 @@ paths:
         `ts` is invalid, over 30 days old or over a minute ahead is discarded. Neither fails the
         request.
       x-access: gateway
+      x-sanitized: true
       requestBody:
         required: true
         content:
@@ -158,6 +159,9 @@ components:
         mode: { $ref: '#/components/schemas/NullableMode' }
         socMin: { type: [integer, 'null'] }
         socMax: { type: [integer, 'null'] }
+        rechargeSocPct:
+          type: [integer, 'null']
+          description: The SOC that the gateway will restore after an outage; null if none is due.
         gridOnline: { type: [boolean, 'null'] }
         gridChangedAt: { $ref: './common.yaml#/components/schemas/NullableInstant' }
         loadPowerKW: { $ref: '#/components/schemas/Reading' }

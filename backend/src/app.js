@@ -6,8 +6,10 @@ import { authorizeRequest } from './middlewares/authorizeRequest.js';
 import { limitRequestRate } from './middlewares/limitRequestRate.js';
 import { observeRequest } from './middlewares/observeRequest.js';
 import { parseJsonBody } from './middlewares/parseJsonBody.js';
+import { rejectUnstorableValues } from './middlewares/rejectUnstorableValues.js';
 import { sendError } from './middlewares/sendError.js';
 import { setSecurityHeaders } from './middlewares/setSecurityHeaders.js';
+import { verifyUserSession } from './middlewares/verifyUserSession.js';
 import { routers } from './routes/routers.js';
 
 export function createApp(context, { validateResponses = false } = {}) {
@@ -21,9 +23,11 @@ export function createApp(context, { validateResponses = false } = {}) {
   app.use(setSecurityHeaders);
   app.use(authenticateRequest);
   app.use(limitRequestRate(context.config.requestsPerMinute));
+  app.use(verifyUserSession);
   app.use(parseJsonBody);
   app.use(validateAgainstOpenApi({ ...OPENAPI_VALIDATOR_OPTIONS, validateResponses }));
   app.use(authorizeRequest);
+  app.use(rejectUnstorableValues);
   app.use(routers);
   app.use(sendError);
   return app;

@@ -29,10 +29,10 @@ export function createRateLimitError(retryAfterMs) {
 }
 
 /** Throws the `{code, params}` result of a domain rule; does nothing for null. */
-export function assertNoViolation(violation, status = 422) {
+export function assertNoViolation(violation, status = 422, subject = 'Request') {
   if (violation) {
     const { code, params } = violation;
-    const message = `Request violates rule ${code} ${JSON.stringify(params)}`;
+    const message = `${subject} violates rule ${code} ${JSON.stringify(params)}`;
     throw new RequestError(status, code, message, params);
   }
 }

@@ -4,7 +4,7 @@ import { routers } from '../../src/routes/routers.js';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../../src/services/accessTokenService.js';
 import { revokeDevice } from '../../src/services/deviceSessionService.js';
 import { createGatewayKey, revokeGatewayKey } from '../../src/services/gatewayKeyService.js';
-import { createTestSession, createTestUser } from '../support/builders.js';
+import { createTestSession, createTestSite, createTestUser } from '../support/builders.js';
 import { createOnlineSite } from '../support/commands.js';
 import { operations, sendExample } from '../support/openApiOperations.js';
 import { createSiteResources } from '../support/siteResources.js';
@@ -146,6 +146,13 @@ for (const operation of protectedOperations) {
       for (const { callerName, response, siteId } of results) {
         assert.ok(!(callerName.startsWith('other') && response.text.includes(siteId)), callerName);
       }
+    });
+
+    it('refuses a revoked session before it validates the request', async () => {
+      const agent = requestAs(await createRevokedSession(await createTestSite(context)));
+      const url = operation.path.replace(/{\w+}/g, 'invalid-id');
+
+      await agent[operation.method](`${url}?unknown=1`).type('json').send('{').expect(401);
     });
 
     it('forbids caching of every response', () => {

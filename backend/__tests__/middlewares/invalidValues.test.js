@@ -10,12 +10,16 @@ const EXTREME_VALUES = [
   null,
   -1,
   1e308,
+  5e-324,
+  true,
+  {},
   '',
   'a\0',
   '\ud800',
   '__proto__',
   '2026-12-31T23:59:60Z',
   '2026-01-15T12:00:00+02',
+  '2026-01-15T12:00:00+23:00',
   '0000-01-01T00:00:00Z',
   '9999-12-31T23:59:59-23:00',
 ];
@@ -23,39 +27,51 @@ const EXTREME_VALUES = [
 const { context, requestAs, stop } = await startTestBackend();
 after(stop);
 
-/** Lists the copies of `value` in which one field, at any depth, holds an extreme value. */
+/** Lists `{path, value}` for each copy of `value` in which one field holds an extreme value. */
 function listMutations(value) {
   if (value === null || typeof value !== 'object') {
     return [];
   }
+  const replacements = EXTREME_VALUES.map(extremeValue => ({ path: [], value: extremeValue }));
   return Object.keys(value).flatMap(key =>
-    [...EXTREME_VALUES, ...listMutations(value[key])].map(fieldValue =>
-      Object.assign(structuredClone(value), { [key]: fieldValue }),
-    ),
+    [...replacements, ...listMutations(value[key])].map(mutation => ({
+      path: [key, ...mutation.path],
+      value: Object.assign(structuredClone(value), { [key]: mutation.value }),
+    })),
   );
 }
 
 function listMutatedRequests(operation) {
   return ['exampleBody', 'exampleQuery'].flatMap(part =>
-    listMutations(operation[part]).map(mutation => ({ ...operation, [part]: mutation })),
+    listMutations(operation[part]).map(({ path, value }) => ({
+      field: path.join('.'),
+      request: { ...operation, [part]: value },
+    })),
   );
 }
 
-describe('an extreme value in any field causes no server error', () => {
+function isExpectedResponse({ status, body }, field) {
+  return status === 400 ? body.error.details.field?.startsWith(field) : status < 500;
+}
+
+describe('an extreme value causes no server error, and a 400 names its field', () => {
   for (const operation of operations.filter(entry => listMutatedRequests(entry).length > 0)) {
     it(operation.title, async () => {
       const home = await createOnlineSite(context, { mode: 'arbitrage' });
       const resourceIds = await createSiteResources(context, home);
       const agent = requestAs(operation.accessRule === 'gateway' ? home.gateway : home.owner);
 
-      const failedInputs = [];
-      for (const request of listMutatedRequests(operation)) {
-        if ((await sendExample(agent, request, resourceIds)).serverError) {
-          failedInputs.push(JSON.stringify(request.exampleBody ?? request.exampleQuery));
+      const failures = [];
+      for (const { field, request } of listMutatedRequests(operation)) {
+        const response = await sendExample(agent, request, resourceIds);
+        if (!isExpectedResponse(response, field)) {
+          failures.push(
+            `${JSON.stringify(request.exampleBody ?? request.exampleQuery)}: ${response.text}`,
+          );
         }
       }
 
-      assert.deepEqual(failedInputs, []);
+      assert.deepEqual(failures, []);
     });
   }
 });

@@ -1,17 +1,24 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { createAlarmClient } from '../support/alarms.js';
 import { createTestSite } from '../support/builders.js';
 import { buildCommand } from '../support/commands.js';
 import { startTestBackend } from '../support/testBackend.js';
 
-const { context, request, requestAs, stop } = await startTestBackend();
+const backend = await startTestBackend();
+const { context, request, requestAs, stop } = backend;
 const { site, owner, gateway } = await createTestSite(context);
 const commandsPath = `/sites/${site.id}/commands`;
 after(stop);
 
 function postCommand(overrides) {
   return requestAs(owner).post(commandsPath).send(buildCommand(overrides));
+}
+
+function postAlarmParams(params) {
+  const alarms = [createAlarmClient(backend).buildEpisode({ params })];
+  return requestAs(gateway).post('/gateway/alarms').send({ alarms });
 }
 
 describe('invalid input', () => {
@@ -22,6 +29,10 @@ describe('invalid input', () => {
       'login',
       () => request.post('/auth/login').send({ login: 'a\0', password: 'b' }),
     ],
+    ['a lone surrogate', 'mode', () => postCommand({ mode: '\ud800' })],
+    ['a leap second', 'expiresAt', () => postCommand({ expiresAt: '2026-12-31T23:59:60Z' })],
+    ['a NUL character in a key', 'alarms.0.params.a\0', () => postAlarmParams({ 'a\0': 1 })],
+    ['deep nesting', 'alarms.0.params.a.0.0.0.0.0', () => postAlarmParams({ a: [[[[[1]]]]] })],
     ['malformed JSON', 'body', () => request.post('/auth/login').type('json').send('{"login":')],
     ['a missing body', 'login', () => request.post('/auth/login').type('json')],
     ['a number given as text', 'powerKW', () => postCommand({ powerKW: '3' })],
@@ -39,6 +50,12 @@ describe('invalid input', () => {
       assert.deepEqual(body.error.details, { field: expectedField });
     });
   }
+
+  it('names the field that violates a command rule', async () => {
+    const { body } = await postCommand({ durationMin: 300 }).expect(422);
+
+    assert.match(body.error.message, /^durationMin violates/);
+  });
 
   it('answers 415 for a form body', async () => {
     await request.post('/auth/login').type('form').send({ login: 'a', password: 'b' }).expect(415);

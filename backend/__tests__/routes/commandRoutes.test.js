@@ -245,4 +245,15 @@ describe('GET /sites/{siteId}/commands', () => {
       [newerCommand.id, olderCommand.id, null],
     );
   });
+
+  it('refuses a cursor from another site', async () => {
+    const { site, owner } = await createOnlineSite(context);
+    const { body: otherCommand } = await postCommand(await createOnlineSite(context));
+
+    const { body } = await requestAs(owner)
+      .get(`/sites/${site.id}/commands?cursor=${otherCommand.id}`)
+      .expect(400);
+
+    assert.deepEqual(body.error.details, { field: 'cursor' });
+  });
 });

@@ -4,17 +4,15 @@ import { OPENAPI_VALIDATOR_OPTIONS } from '../../src/config/openApi.js';
 const { paths } = await dereference(OPENAPI_VALIDATOR_OPTIONS.apiSpec);
 
 function describeOperation({ path, method, operation, pathParameters }) {
-  const requiredQueryParameters = [...pathParameters, ...(operation.parameters ?? [])].filter(
-    parameter => parameter.in === 'query' && parameter.required,
+  const queryParameters = [...pathParameters, ...(operation.parameters ?? [])].filter(
+    parameter => parameter.in === 'query',
   );
   return {
     title: `${method.toUpperCase()} ${path}`,
     method,
     path,
     accessRule: operation['x-access'],
-    exampleQuery: Object.fromEntries(
-      requiredQueryParameters.map(({ name, example }) => [name, example]),
-    ),
+    exampleQuery: Object.fromEntries(queryParameters.map(({ name, example }) => [name, example])),
     exampleBody: operation.requestBody?.content['application/json'].example,
   };
 }

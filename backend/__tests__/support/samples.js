@@ -12,6 +12,7 @@ export function buildSample(timeMs, overrides) {
     mode: 'selfConsumption',
     socMin: 10,
     socMax: 90,
+    rechargeSocPct: null,
     gridOnline: true,
     gridChangedAt: null,
     loadPowerKW: 0.6,

@@ -12,8 +12,6 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 // pg gives its own connection errors no code.
 const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
-// JSON admits NUL characters, lone surrogates, and numbers and instants beyond SQL's ranges.
-const UNSTORABLE_VALUE_SQLSTATES = ['22021', '22P02', '22P05', '22003', '22007', '22008', '22009'];
 
 export function isDatabaseUnavailable({ code, message, severity }) {
   return (
@@ -23,8 +21,4 @@ export function isDatabaseUnavailable({ code, message, severity }) {
     UNAVAILABLE_SQLSTATE_PATTERN.test(code) ||
     CONNECTION_MESSAGE_PATTERN.test(message)
   );
-}
-
-export function isUnstorableValue({ code }) {
-  return UNSTORABLE_VALUE_SQLSTATES.includes(code);
 }

@@ -1,5 +1,4 @@
 import { createNotFoundError, createUnauthenticatedError, RequestError } from '../errors.js';
-import { verifySession } from '../services/deviceSessionService.js';
 
 const ROLES_BY_ACCESS_RULE = {
   siteMember: ['owner', 'operator', 'viewer'],
@@ -16,29 +15,21 @@ function assertSiteRole(role, accessRule) {
   }
 }
 
-async function authorizeUser({ context, auth, openapi }, accessRule) {
-  const { siteId, role } = await verifySession(context, {
-    ...auth,
-    siteId: openapi.pathParams.siteId,
-  });
-  if (accessRule !== 'user') {
+function assertAccess({ gatewayKeyId, sessionId, role }, accessRule) {
+  const credentialId = accessRule === 'gateway' ? gatewayKeyId : sessionId;
+  if (!credentialId) {
+    throw createUnauthenticatedError();
+  }
+  if (accessRule !== 'gateway' && accessRule !== 'user') {
     assertSiteRole(role, accessRule);
   }
-  return { userId: auth.userId, sessionId: auth.sessionId, siteId, role };
 }
 
-/**
- * Enforces the operation's `x-access` rule of openapi.yaml; an operation without one admits nobody.
- * The site rules add `siteId` and `role` to `req.auth`.
- */
-export async function authorizeRequest(req, _res, next) {
+/** Enforces the operation's `x-access` rule of openapi.yaml; an operation without one admits nobody. */
+export function authorizeRequest(req, _res, next) {
   const accessRule = req.openapi.schema['x-access'];
-  if (accessRule === 'gateway') {
-    if (!req.auth.gatewayKeyId) {
-      throw createUnauthenticatedError();
-    }
-  } else if (accessRule !== 'public') {
-    req.auth = await authorizeUser(req, accessRule);
+  if (accessRule !== 'public') {
+    assertAccess(req.auth, accessRule);
   }
   next();
 }

@@ -1,4 +1,4 @@
-import { isDatabaseUnavailable, isUnstorableValue } from '../db/databaseErrors.js';
+import { isDatabaseUnavailable } from '../db/databaseErrors.js';
 import { createValidationError, RequestError } from '../errors.js';
 
 const CODE_BY_STATUS = {
@@ -39,9 +39,6 @@ function toRequestError(error) {
   }
   if (error.status >= 400 && error.status < 500) {
     return translateClientError(error);
-  }
-  if (isUnstorableValue(error)) {
-    return createValidationError('request', `has a value that cannot be stored: ${error.message}`);
   }
   if (isDatabaseUnavailable(error)) {
     return new RequestError(503, 'SERVICE_UNAVAILABLE', 'Database is unavailable');

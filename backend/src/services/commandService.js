@@ -2,7 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { COMMAND_TIMEOUT_MS, validateCommand } from '@komora/domain/commands';
 import { SECOND_MS } from '@komora/domain/time';
 import { withTransaction } from '../db/transaction.js';
-import { assertNoViolation, createNotFoundError, RequestError } from '../errors.js';
+import {
+  assertNoViolation,
+  createNotFoundError,
+  createValidationError,
+  RequestError,
+} from '../errors.js';
 import * as commandRepository from '../repositories/commandRepository.js';
 import { wakeGateways } from '../repositories/gatewayConfigRepository.js';
 import { enqueueReplan } from '../repositories/jobRepository.js';
@@ -15,6 +20,15 @@ const PARAMETER_NAMES_BY_TYPE = {
   idle: ['durationMin'],
   setMode: ['mode'],
   setLimits: ['socMin', 'socMax'],
+};
+
+const FIELD_BY_VIOLATION_CODE = {
+  POWER_RANGE: 'powerKW',
+  DURATION_RANGE: 'durationMin',
+  MODE_UNKNOWN: 'mode',
+  SOC_MIN_RANGE: 'socMin',
+  SOC_MAX_RANGE: 'socMax',
+  SOC_LIMIT_GAP: 'socMax - socMin',
 };
 
 const TYPES_THAT_CHANGE_THE_PLAN = ['setMode', 'setLimits'];
@@ -33,7 +47,7 @@ function isSameCommand(first, second) {
 
 function calculateExpiryMs(requestedExpiresAt, nowMs) {
   const requestedMs = requestedExpiresAt ? Date.parse(requestedExpiresAt) : Infinity;
-  if (Number.isNaN(requestedMs) || requestedMs <= nowMs) {
+  if (requestedMs <= nowMs) {
     throw new RequestError(422, 'COMMAND_EXPIRED', `expiresAt ${requestedExpiresAt} has passed`);
   }
   return Math.min(requestedMs, nowMs + COMMAND_TIMEOUT_MS);
@@ -56,7 +70,8 @@ async function insertValidCommand(context, { siteId, userId, command, expiresAt 
   const site = await getSite(context, { siteId });
   const telemetry = await getLatestTelemetry(context, { siteId });
   const nowMs = context.clock.now();
-  assertNoViolation(validateCommand(command, { site, telemetry, nowMs }));
+  const violation = validateCommand(command, { site, telemetry, nowMs });
+  assertNoViolation(violation, 422, FIELD_BY_VIOLATION_CODE[violation?.code]);
   const expiresAtMs = calculateExpiryMs(expiresAt, nowMs);
 
   return withTransaction(context.pool, async db => {
@@ -105,12 +120,23 @@ export async function getCommand({ pool, clock }, { commandId, userId }) {
   return command;
 }
 
+async function assertValidCursor(db, { siteId, cursor, nowMs }) {
+  const command = await commandRepository.findCommand(db, { commandId: cursor, nowMs });
+  if (command?.siteId !== siteId) {
+    throw createValidationError('cursor', 'must be a nextCursor of this site');
+  }
+}
+
 export async function listCommands({ pool, clock }, { siteId, cursor, limit }) {
+  const nowMs = clock.now();
+  if (cursor) {
+    await assertValidCursor(pool, { siteId, cursor, nowMs });
+  }
   const commands = await commandRepository.listCommands(pool, {
     siteId,
     afterCommandId: cursor,
     limit: limit + 1,
-    nowMs: clock.now(),
+    nowMs,
   });
   const items = commands.slice(0, limit);
   return { items, nextCursor: commands.length > limit ? items.at(-1).id : null };

@@ -1,17 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DEFAULT_TEMPERATURE_THRESHOLDS } from '@komora/domain/temperature';
-import { validateTemperatureThresholds } from '@komora/domain/temperatureThresholds';
-import { RequestError } from '../errors.js';
 import { getSite, updateSite } from './siteService.js';
-
-const MESSAGE_BY_CODE = {
-  THRESHOLD_RANGE: ({ condition, min, max }) =>
-    `trigger and clear of ${condition} must be between ${min} and ${max}`,
-  THRESHOLD_HYSTERESIS: ({ condition, clearSide }) =>
-    `clear of ${condition} must be ${clearSide} its trigger`,
-  THRESHOLD_ORDER: ({ lowerCondition, upperCondition }) =>
-    `trigger of ${lowerCondition} must not exceed trigger of ${upperCondition}`,
-};
 
 async function saveOverrides(context, siteId, temperatureThresholdOverrides) {
   const site = await updateSite(context, { siteId, changes: { temperatureThresholdOverrides } });
@@ -22,11 +11,6 @@ async function saveOverrides(context, siteId, temperatureThresholdOverrides) {
 export async function setTemperatureThreshold(context, { siteId, condition, trigger, clear }) {
   const site = await getSite(context, { siteId });
   const thresholds = { ...site.temperatureThresholds, [condition]: { trigger, clear } };
-  const violation = validateTemperatureThresholds(thresholds);
-  if (violation) {
-    const { code, params } = violation;
-    throw new RequestError(422, code, MESSAGE_BY_CODE[code](params), params);
-  }
   const defaults = DEFAULT_TEMPERATURE_THRESHOLDS[site.chemistry];
   const overrides = Object.entries(thresholds).filter(
     ([name, levels]) => !isDeepStrictEqual(levels, defaults[name]),

@@ -75,6 +75,7 @@ export function sanitizeSample(sample) {
     mode: readEnum(sample.mode, MODES),
     socMin: readInteger(sample.socMin, PERCENT_RANGE),
     socMax: readInteger(sample.socMax, PERCENT_RANGE),
+    rechargeSocPct: readInteger(sample.rechargeSocPct, PERCENT_RANGE),
     gridOnline: readEnum(sample.gridOnline, [true, false]),
     gridChangedAt: readInstant(sample.gridChangedAt),
     loadPowerKW: readNumber(sample.loadPowerKW, POWER_RANGE_KW),
