@@ -27,7 +27,7 @@ function getSamples(state, site) {
   const samples = state.samplesBySite[site.id] ?? resetSamples(state, site);
   const reading = getTelemetry(state, site);
   const durationMs = LIVE_SAMPLE_INTERVAL_MS;
-  while (samples.at(-1).timeMs + durationMs <= Date.parse(reading.ts)) {
+  while (reading.ts && samples.at(-1).timeMs + durationMs <= Date.parse(reading.ts)) {
     samples.push({ reading, timeMs: samples.at(-1).timeMs + durationMs, durationMs });
   }
   return samples;

@@ -45,6 +45,17 @@ function addScenarioRoutes(router, context) {
   });
 }
 
+// Each validator loads and compiles the contract, so all instances in a process share them.
+const validatorCache = new Map();
+
+function getContractValidator(validateResponses) {
+  if (!validatorCache.has(validateResponses)) {
+    const options = { ...OPENAPI_VALIDATOR_OPTIONS, validateResponses };
+    validatorCache.set(validateResponses, validateAgainstOpenApi(options));
+  }
+  return validatorCache.get(validateResponses);
+}
+
 function createFakeApp(context, { validateResponses }) {
   const app = express();
   app.request.context = { logger: console };
@@ -59,7 +70,7 @@ function createFakeApp(context, { validateResponses }) {
     next();
   });
   addScenarioRoutes(app, context);
-  app.use(validateAgainstOpenApi({ ...OPENAPI_VALIDATOR_OPTIONS, validateResponses }));
+  app.use(getContractValidator(validateResponses));
   addSignInRoutes(app, context);
   app.use(authenticateUser(context));
   app.use('/sites/:siteId', authorizeSite(context));

@@ -44,6 +44,12 @@ export function emulateFontScale(fontScale) {
     }
   }
 
-  Dimensions.get('window').fontScale = fontScale;
+  function reportFontScale() {
+    Dimensions.get('window').fontScale = fontScale;
+  }
+
+  reportFontScale();
+  // A resize replaces the dimensions object.
+  Dimensions.addEventListener('change', reportFontScale);
   new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
 }

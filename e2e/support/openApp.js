@@ -6,7 +6,7 @@ import { loadTranslator } from './loadTranslator.js';
 
 // 13:20 in Kyiv.
 const DEFAULT_START_TIME = '2027-01-12T11:20:00Z';
-const VIEWPORT_HEIGHTS = { 320: 640, 360: 780, 390: 844, 430: 932 };
+export const VIEWPORT_HEIGHTS = { 320: 640, 360: 780, 390: 844, 430: 932 };
 const SAFE_AREA_INSETS = { top: 36, bottom: 16 };
 
 /**

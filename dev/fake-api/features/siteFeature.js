@@ -2,7 +2,7 @@ import { SITE_OFFLINE_AFTER_MS } from '@komora/domain/telemetry';
 import { MINUTE_MS, toIsoString } from '@komora/domain/time';
 
 import { advanceSites, getTelemetry } from '../fakeBattery.js';
-import { addSite } from '../fixtures.js';
+import { addSite, USER_IDS } from '../fixtures.js';
 import { listUserSites, serializeSite } from '../guards.js';
 
 const FLEET_SITE_COUNT = 50;
@@ -20,6 +20,21 @@ function addFleetSites({ state, clock }) {
       },
     });
   }
+}
+
+/** Gives the account without sites one whose gateway has never reported. */
+function addNewSite({ state, clock }) {
+  const members = [{ userId: USER_IDS.noSites, role: 'owner' }];
+  addSite(state, { nowMs: clock.now(), site: { name: 'Cottage' }, members });
+  const site = state.sites.at(-1);
+  const nullFields = Object.keys(getTelemetry(state, site)).map(fieldName => [fieldName, null]);
+  state.batteries[site.id].telemetryOverrides = {
+    ...Object.fromEntries(nullFields),
+    siteId: site.id,
+    online: false,
+    temperatureConditions: [],
+  };
+  state.samplesBySite[site.id] = [];
 }
 
 /** Builds a scenario that merges `getChanges(nowMs, body)` into the site's battery. */
@@ -72,5 +87,6 @@ export const siteFeature = {
       runningAction: null,
     })),
     { id: 'fifty-sites', label: 'Operator has 50 sites', group: 'Access', run: addFleetSites },
+    { id: 'new-site', label: 'Add a site to the empty account', group: 'Access', run: addNewSite },
   ],
 };

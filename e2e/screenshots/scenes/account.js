@@ -1,80 +1,66 @@
 import { TEST_LOGINS } from '@komora/dev/testLogins.js';
 import { ACCOUNT_DELETION_PERIOD_DAYS } from '@komora/domain/account';
 import { enableLock, LOCK_OPTIONS } from '../../support/lockSteps.js';
+import {
+  chainSteps,
+  enableAirplaneMode,
+  failRequests,
+  openSettings,
+  pressButton,
+  runScenario,
+  stallRequests,
+  waitForText,
+} from '../sceneSteps.js';
 
-async function openSettingsRow(app, titleKey) {
-  await app.openSettings();
-  await app.pressButton(app.t(titleKey));
+function openSettingsRow(titleKey) {
+  return chainSteps(openSettings, pressButton(titleKey));
 }
 
-async function openDevices(app) {
-  await app.runScenario('other-devices');
-  await openSettingsRow(app, 'access.devices.title');
-}
+const openDevices = openSettingsRow('access.devices.title');
+const openMembers = openSettingsRow('access.members.title');
+const openDeletionConfirmation = chainSteps(
+  openSettingsRow('access.deletion.request'),
+  app => app.page.locator('input[type="password"]').fill(TEST_LOGINS.owner.password),
+  pressButton('access.deletion.submit'),
+);
 
-async function openDeletionConfirmation(app) {
-  await openSettingsRow(app, 'access.deletion.request');
-  await app.page.locator('input[type="password"]').fill(TEST_LOGINS.owner.password);
-  await app.pressButton(app.t('access.deletion.submit'));
-}
-
-function openMembersWithRoute(handleRoute) {
-  return async app => {
-    await app.page.route('**/members', handleRoute);
-    await openSettingsRow(app, 'access.members.title');
-  };
+function confirmDeletion(app) {
+  const period = app.t('access.deletion.period', { count: ACCOUNT_DELETION_PERIOD_DAYS });
+  return app.pressButton(app.t('access.deletion.confirm', { period }));
 }
 
 export default [
   {
     name: 'Settings, security',
     options: LOCK_OPTIONS,
-    async arrange(app) {
-      await enableLock(app);
-      await app.openSettings();
-    },
+    arrange: chainSteps(enableLock, openSettings),
   },
-  { name: 'Sign-out confirmation', arrange: app => openSettingsRow(app, 'access.signOut.action') },
-  { name: 'Devices', arrange: openDevices },
-  { name: 'Devices, only this one', arrange: app => openSettingsRow(app, 'access.devices.title') },
+  { name: 'Sign-out confirmation', arrange: openSettingsRow('access.signOut.action') },
+  { name: 'Devices', arrange: chainSteps(runScenario('other-devices'), openDevices) },
   {
-    name: 'Devices, offline',
-    async arrange(app) {
-      await openDevices(app);
-      await app.waitForText(app.t('access.devices.others'));
-      await app.setAirplaneMode(true);
-    },
+    name: 'Devices, only this one, offline',
+    arrange: chainSteps(openDevices, waitForText('access.devices.others'), enableAirplaneMode),
   },
-  { name: 'People with access', arrange: app => openSettingsRow(app, 'access.members.title') },
+  { name: 'People with access', arrange: openMembers },
   {
     name: 'People, removal',
-    async arrange(app) {
-      await openSettingsRow(app, 'access.members.title');
-      await app.pressButton(app.t('access.members.removeNamed', { name: 'Viewer' }));
-    },
+    arrange: chainSteps(openMembers, pressButton('access.members.removeNamed', { name: 'Viewer' })),
   },
-  { name: 'People, loading', arrange: openMembersWithRoute(() => {}) },
-  {
-    name: 'People, failed',
-    arrange: openMembersWithRoute(route => route.fulfill({ status: 500 })),
-  },
-  { name: 'Change password', arrange: app => openSettingsRow(app, 'access.password.title') },
+  { name: 'People, loading', prepare: stallRequests('**/members'), arrange: openMembers },
+  { name: 'People, failed', prepare: failRequests('**/members'), arrange: openMembers },
+  { name: 'Change password', arrange: openSettingsRow('access.password.title') },
   {
     name: 'Change password, invalid',
-    async arrange(app) {
-      await openSettingsRow(app, 'access.password.title');
-      await app.page.locator('input[type="password"]').nth(1).fill('short');
-      await app.pressButton(app.t('access.password.submit'));
-    },
+    arrange: chainSteps(
+      openSettingsRow('access.password.title'),
+      app => app.page.locator('input[type="password"]').nth(1).fill('short'),
+      pressButton('access.password.submit'),
+    ),
   },
-  { name: 'Account deletion', arrange: app => openSettingsRow(app, 'access.deletion.request') },
+  { name: 'Account deletion', arrange: openSettingsRow('access.deletion.request') },
   { name: 'Account deletion, confirmation', arrange: openDeletionConfirmation },
   {
     name: 'Account deletion, scheduled',
-    async arrange(app) {
-      const period = app.t('access.deletion.period', { count: ACCOUNT_DELETION_PERIOD_DAYS });
-      await openDeletionConfirmation(app);
-      await app.pressButton(app.t('access.deletion.confirm', { period }));
-    },
+    arrange: chainSteps(openDeletionConfirmation, confirmDeletion),
   },
 ];

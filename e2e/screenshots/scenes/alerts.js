@@ -1,19 +1,29 @@
 import { buildFixtureId } from '@komora/dev/fake-api/fixtures.js';
-import { TEST_LOGINS } from '@komora/dev/testLogins.js';
 import { openNotification, waitForPushRegistration } from '../../support/notificationTray.js';
+import {
+  chainSteps,
+  enableAirplaneMode,
+  failRequests,
+  openSettings,
+  openTab,
+  OPERATOR_OPTIONS,
+  pressButton,
+  runScenario,
+  stallRequests,
+  VIEWER_OPTIONS,
+  waitForText,
+} from '../sceneSteps.js';
 
-const OPERATOR = { login: TEST_LOGINS.operator };
-
-async function raiseCriticalAlarm(app) {
-  await waitForPushRegistration(app);
-  await app.runScenario('bms-alarm');
-  await app.waitForText(app.t('alarmCodes.BMS_OVER_TEMPERATURE.title'));
-}
-
-async function openAlerts(app) {
-  await app.openTab('alerts');
-  await app.waitForText(app.t('alarmCodes.BMS_CELL_IMBALANCE.title'));
-}
+const raiseCriticalAlarm = chainSteps(
+  waitForPushRegistration,
+  runScenario('bms-alarm'),
+  waitForText('alarmCodes.BMS_OVER_TEMPERATURE.title'),
+);
+const openAlerts = chainSteps(
+  openTab('alerts'),
+  waitForText('alarmCodes.BMS_CELL_IMBALANCE.title'),
+);
+const openNotificationSettings = chainSteps(openSettings, waitForText('alerts.channels.schedule'));
 
 async function openCriticalDetail(app) {
   await raiseCriticalAlarm(app);
@@ -21,110 +31,63 @@ async function openCriticalDetail(app) {
   await app.waitForText('BMS_OVER_TEMPERATURE');
 }
 
-async function openNotificationSettings(app) {
-  await app.openSettings();
-  await app.getByRole('slider', app.t('alerts.settings.threshold')).waitFor();
-  await app.getByText(app.t('alerts.settings.deliveryNote')).scrollIntoViewIfNeeded();
-}
-
-/** Opens the tab without a cache, while `handleRequest` intercepts the list's request. */
-function buildUncachedScene(name, handleRequest) {
-  return {
-    name,
-    options: { login: null },
-    async arrange(app) {
-      await app.page.route('**/api/alarms', handleRequest);
-      await app.signIn(TEST_LOGINS.owner);
-      await app.openTab('alerts');
-    },
-  };
-}
-
 export default [
-  {
-    name: 'Alerts',
-    async arrange(app) {
-      await raiseCriticalAlarm(app);
-      await openAlerts(app);
-    },
-  },
+  { name: 'Alerts', arrange: chainSteps(raiseCriticalAlarm, openAlerts) },
   { name: 'Alert detail', arrange: openCriticalDetail },
   {
     name: 'No alerts, notifications denied',
     options: { phoneSettings: { notificationPermission: 'denied' } },
-    async arrange(app) {
-      await app.runScenario('no-alarms');
-      await app.restartApp();
-      await app.openTab('alerts');
-      await app.waitForText(app.t('alerts.empty.title'));
-    },
+    prepare: runScenario('no-alarms'),
+    arrange: openTab('alerts'),
   },
-  { name: 'Notification settings', options: OPERATOR, arrange: openNotificationSettings },
+  { name: 'Notification settings', options: OPERATOR_OPTIONS, arrange: openNotificationSettings },
   { name: 'Dashboard with a critical alarm', arrange: raiseCriticalAlarm },
   {
-    name: 'Alerts of several sites, permission not asked',
-    options: { ...OPERATOR, phoneSettings: { notificationPermission: 'undetermined' } },
-    async arrange(app) {
-      await openAlerts(app);
-      await app.runScenario('slot-skipped-alarm');
-      await app.runScenario('grid-outage', { siteId: buildFixtureId('site', 1) });
-      await app.runScenario('pcs-alarm', { siteId: buildFixtureId('site', 2) });
-      await app.waitForText(app.t('alarmCodes.PCS_FAN_FAULT.title'));
-    },
+    name: 'Several sites, permission not asked',
+    options: { ...OPERATOR_OPTIONS, phoneSettings: { notificationPermission: 'undetermined' } },
+    arrange: chainSteps(
+      openAlerts,
+      runScenario('slot-skipped-alarm'),
+      runScenario('grid-outage', { siteId: buildFixtureId('site', 1) }),
+      runScenario('pcs-alarm', { siteId: buildFixtureId('site', 2) }),
+      waitForText('alarmCodes.PCS_FAN_FAULT.title'),
+    ),
   },
   {
     name: 'Acknowledged alert',
-    async arrange(app) {
-      await openAlerts(app);
-      await app.pressButton(app.t('alarmCodes.BMS_CELL_IMBALANCE.title'));
-      await app.pressButton(app.t('alerts.detail.acknowledge'));
-      await app.waitForText(app.t('alerts.acknowledged'));
-    },
+    arrange: chainSteps(
+      openAlerts,
+      pressButton('alarmCodes.BMS_CELL_IMBALANCE.title'),
+      pressButton('alerts.detail.acknowledge'),
+      waitForText('alerts.acknowledged'),
+    ),
   },
   {
     name: 'Acknowledging all',
-    async arrange(app) {
-      await openAlerts(app);
-      await app.pressButton(app.t('alerts.acknowledgeAll.action'));
-    },
+    arrange: chainSteps(openAlerts, pressButton('alerts.acknowledgeAll.action')),
   },
   {
     name: 'Alerts by site',
-    options: OPERATOR,
-    async arrange(app) {
-      await app.openSettings();
-      await app.pressButton(app.t('alerts.settings.sites'));
-      await app.getByRole('switch', 'Bakery').click();
-    },
+    options: OPERATOR_OPTIONS,
+    arrange: chainSteps(openSettings, pressButton('alerts.settings.sites'), app =>
+      app.getByRole('switch', 'Bakery').click(),
+    ),
   },
   {
     name: 'Setting not saved',
-    async arrange(app) {
-      await openNotificationSettings(app);
-      await app.runScenario('prefs-refused');
-      await app.getByRole('switch', app.t('alerts.channels.schedule')).click();
-      await app.waitForText(app.t('alerts.settings.saveFailed'));
-    },
+    arrange: chainSteps(
+      openNotificationSettings,
+      runScenario('prefs-refused'),
+      app => app.getByRole('switch', app.t('alerts.channels.schedule')).click(),
+      waitForText('alerts.settings.saveFailed'),
+    ),
   },
-  {
-    name: 'Alerts, phone offline',
-    async arrange(app) {
-      await openAlerts(app);
-      await app.setAirplaneMode(true);
-    },
-  },
-  buildUncachedScene('Alerts loading', () => {}),
-  buildUncachedScene('Alerts failed', route => route.fulfill({ status: 500 })),
-  {
-    name: 'Alert detail, viewer',
-    options: { login: TEST_LOGINS.viewer },
-    arrange: openCriticalDetail,
-  },
+  { name: 'Alerts, phone offline', arrange: chainSteps(openAlerts, enableAirplaneMode) },
+  { name: 'Alerts, loading', prepare: stallRequests('**/api/alarms'), arrange: openTab('alerts') },
+  { name: 'Alerts, failed', prepare: failRequests('**/api/alarms'), arrange: openTab('alerts') },
+  { name: 'Alert detail, viewer', options: VIEWER_OPTIONS, arrange: openCriticalDetail },
   {
     name: 'Notification settings, phone offline',
-    async arrange(app) {
-      await openNotificationSettings(app);
-      await app.setAirplaneMode(true);
-    },
+    arrange: chainSteps(openNotificationSettings, enableAirplaneMode),
   },
 ];

@@ -1,65 +1,105 @@
 import { TEST_LOGINS } from '@komora/dev/testLogins.js';
+import { MINUTE_MS } from '@komora/domain/time';
+import {
+  advanceToNextPoll,
+  chainSteps,
+  changeHomeSite,
+  DURING_OUTAGE_OPTIONS,
+  enableAirplaneMode,
+  failRequests,
+  OPERATOR_OPTIONS,
+  pressButton,
+  runScenario,
+  stallRequests,
+  waitForText,
+} from '../sceneSteps.js';
 
-const POLL_INTERVAL_MS = 10_000;
+const waitForLiveData = waitForText('common.status.live');
+const openSwitcher = pressButton('common.status.live');
 
-function waitForLiveData(app) {
-  return app.waitForText(app.t('common.status.live'));
-}
-
-function showScenario(scenarioId) {
-  return async app => {
-    await waitForLiveData(app);
-    await app.runScenario(scenarioId);
-    await app.advanceClock(POLL_INTERVAL_MS);
-  };
-}
-
-function signInWithRoute(urlPattern, handleRoute) {
-  return async app => {
-    await app.page.route(urlPattern, handleRoute);
-    await app.signIn(TEST_LOGINS.owner);
-  };
+function searchSites(query) {
+  return chainSteps(openSwitcher, app => app.page.locator('input').fill(query));
 }
 
 export default [
-  { name: 'Dashboard, live', options: { login: TEST_LOGINS.operator }, arrange: waitForLiveData },
-  { name: 'Dashboard, outage', arrange: showScenario('grid-outage') },
+  { name: 'Dashboard, live', options: OPERATOR_OPTIONS, arrange: waitForLiveData },
+  {
+    name: 'Dashboard, outage',
+    options: DURING_OUTAGE_OPTIONS,
+    prepare: runScenario('grid-outage'),
+  },
+  {
+    name: 'Dashboard, outage with low charge',
+    options: DURING_OUTAGE_OPTIONS,
+    prepare: chainSteps(runScenario('grid-outage'), runScenario('low-soc')),
+  },
+  { name: 'Dashboard, unscheduled outage', prepare: runScenario('grid-outage') },
+  {
+    name: 'Dashboard, long name, large system',
+    expectedViolation: /Стоматологічна.*is truncated/,
+    options: OPERATOR_OPTIONS,
+    prepare: changeHomeSite({
+      site: {
+        name: 'Стоматологічна клініка на Великій Васильківській',
+        capacityKWh: 60,
+        maxPowerKW: 30,
+      },
+      battery: {
+        mode: 'selfConsumption',
+        socPct: 100,
+        socMin: 50,
+        socMax: 100,
+        loadPowerKW: 12.4,
+        runningAction: null,
+      },
+    }),
+  },
   {
     name: 'Dashboard, phone offline',
-    async arrange(app) {
-      await waitForLiveData(app);
-      await app.setAirplaneMode(true);
-      await app.advanceClock(33 * 60_000);
-    },
+    arrange: chainSteps(waitForLiveData, enableAirplaneMode, app =>
+      app.advanceClock(33 * MINUTE_MS),
+    ),
   },
-  { name: 'Dashboard, system offline', arrange: showScenario('site-offline') },
-  { name: 'Dashboard, stale', arrange: showScenario('stale-telemetry') },
+  { name: 'Dashboard, system offline', prepare: runScenario('site-offline') },
+  { name: 'Dashboard, stale', prepare: runScenario('stale-telemetry') },
   {
     name: 'Dashboard, server unreachable',
-    async arrange(app) {
-      await waitForLiveData(app);
-      await app.page.route('**/api/**', route => route.abort());
-      await app.restartApp();
-    },
+    arrange: chainSteps(
+      waitForLiveData,
+      failRequests('**/api/**', { status: 503 }),
+      advanceToNextPoll,
+    ),
   },
   {
-    name: 'Dashboard, loading',
-    options: { login: null },
-    arrange: signInWithRoute('**/telemetry', () => {}),
+    name: 'Dashboard, new site',
+    options: { login: TEST_LOGINS.noSites },
+    prepare: runScenario('new-site'),
   },
+  { name: 'Dashboard, loading', prepare: stallRequests('**/telemetry') },
+  { name: 'Dashboard, failed', prepare: failRequests('**/api/sites/*/**') },
   {
-    name: 'Dashboard, failed',
-    options: { login: null },
-    arrange: signInWithRoute('**/api/sites/*/**', route => route.fulfill({ status: 500 })),
+    name: 'Dashboard, offline without cache',
+    prepare: stallRequests('**/api/sites/*/**'),
+    arrange: chainSteps(waitForText('common.status.updating'), enableAirplaneMode),
   },
   { name: 'No sites', options: { login: TEST_LOGINS.noSites } },
+  { name: 'Sites, failed', prepare: failRequests('**/api/sites') },
+  { name: 'Site switcher', options: OPERATOR_OPTIONS, arrange: openSwitcher },
   {
-    name: 'Site switcher, 50 sites',
-    options: { login: null },
-    async arrange(app) {
-      await app.runScenario('fifty-sites');
-      await app.signIn(TEST_LOGINS.operator);
-      await app.pressButton(app.t('common.status.live'));
-    },
+    name: 'Site switcher, phone offline',
+    options: OPERATOR_OPTIONS,
+    arrange: chainSteps(openSwitcher, app => app.waitForText('46'), enableAirplaneMode),
+  },
+  {
+    name: 'Search among 50 sites',
+    options: OPERATOR_OPTIONS,
+    prepare: runScenario('fifty-sites'),
+    arrange: searchSites('work'),
+  },
+  {
+    name: 'Search without a match',
+    options: OPERATOR_OPTIONS,
+    prepare: runScenario('fifty-sites'),
+    arrange: searchSites('garage'),
   },
 ];

@@ -1,123 +1,92 @@
-import { TEST_LOGINS } from '@komora/dev/testLogins.js';
+import {
+  chainSteps,
+  changeHomeSite,
+  enableAirplaneMode,
+  failRequests,
+  openTab,
+  pressButton,
+  runScenario,
+  selectOption,
+  stallRequests,
+  VIEWER_OPTIONS,
+  waitForText,
+} from '../sceneSteps.js';
 
-const PRICE_REFRESH_INTERVAL_MS = 10 * 60_000;
+const openSchedule = chainSteps(openTab('schedule'), waitForText('schedule.automationPlan'));
+const openTomorrow = chainSteps(openSchedule, selectOption('common.tomorrow'));
+const openPlan = chainSteps(openSchedule, pressButton('schedule.plan.title'));
+const addSlot = pressButton('schedule.addSlot');
+const toggleStartPicker = pressButton('common.timeRange.startMinute');
 
-async function openSchedule(app, ...scenarios) {
-  for (const scenario of scenarios) {
-    await app.runScenario(...[scenario].flat());
-  }
-  await app.openTab('schedule');
-  await app.waitForText(app.t('schedule.automationPlan'));
-  if (scenarios.length > 0) {
-    await app.advanceClock(PRICE_REFRESH_INTERVAL_MS);
-  }
-}
-
-async function openTomorrow(app, ...scenarios) {
-  await openSchedule(app, ...scenarios);
-  await app.getByRole('radio', app.t('common.tomorrow')).click();
-}
-
-async function openPlan(app, ...scenarios) {
-  await openSchedule(app, ...scenarios);
-  await app.pressButton(app.t('schedule.plan.title'));
-}
-
-async function pickStartHour(app, hour) {
-  await app.pressButton(app.t('schedule.addSlot'));
-  await app.pressButton(app.t('common.timeRange.startMinute'));
-  await app.getByRole('radio', hour, { exact: true }).click();
-}
-
-function getHomeSite({ fakeApi: { state } }) {
-  const [site] = state.sites;
-  return { site, battery: state.batteries[site.id] };
+function openSlot(startTime) {
+  return chainSteps(openSchedule, app => app.pressButton(new RegExp(`^${startTime}`)));
 }
 
 export default [
-  { name: 'Schedule & prices', arrange: app => openSchedule(app) },
-  {
-    name: 'Slot sheet with an overlap',
-    async arrange(app) {
-      await openTomorrow(app);
-      await pickStartHour(app, '03');
-      await app.pressButton(app.t('common.timeRange.startMinute'));
-    },
-  },
-  { name: 'Suggested plan', arrange: app => openPlan(app) },
-  {
-    name: 'Slot detail',
-    async arrange(app) {
-      await openSchedule(app);
-      await app.pressButton('20:00–22:00');
-    },
-  },
-  {
-    name: 'Failed slot',
-    async arrange(app) {
-      await openSchedule(app, 'slots-failed');
-      await app.pressButton('02:00–04:00');
-    },
-  },
-  {
-    name: 'Slot that leaves an outage uncovered',
-    async arrange(app) {
-      Object.assign(getHomeSite(app).site, { exportAllowed: true, chargeBeforeOutages: false });
-      await app.restartApp();
-      await openSchedule(app);
-      await app.pressButton(app.t('schedule.addSlot'));
-      await app.getByRole('radio', app.t('common.actions.discharge')).click();
-      await app.setSlider(app.t('control.manual.power'), { value: 4, min: 0.1, max: 5 });
-    },
-  },
+  { name: 'Schedule & prices', arrange: openSchedule },
   {
     name: 'Prices unpublished, no slots',
-    arrange: app => openTomorrow(app, 'prices-unpublished', 'slots-empty'),
-  },
-  {
-    name: 'Electricity tariff',
-    async arrange(app) {
-      await openSchedule(app);
-      await app.pressButton(app.t('schedule.tariff.title'));
-    },
+    prepare: chainSteps(runScenario('prices-unpublished'), runScenario('slots-empty')),
+    arrange: openTomorrow,
   },
   {
     name: 'Three-zone tariff, not in Arbitrage',
-    async arrange(app) {
-      const { site, battery } = getHomeSite(app);
-      site.priceZone = 'threeZone';
-      battery.mode = 'selfConsumption';
-      await app.restartApp();
-      await openTomorrow(app);
-    },
+    prepare: changeHomeSite({
+      site: { priceZone: 'threeZone' },
+      battery: { mode: 'selfConsumption' },
+    }),
+    arrange: openTomorrow,
+  },
+  { name: 'Schedule, phone offline', arrange: chainSteps(openSchedule, enableAirplaneMode) },
+  { name: 'Schedule, viewer', options: VIEWER_OPTIONS, arrange: openTomorrow },
+  {
+    name: 'Slot sheet with an overlap',
+    arrange: chainSteps(
+      openTomorrow,
+      addSlot,
+      toggleStartPicker,
+      app => app.getByRole('radio', '03', { exact: true }).click(),
+      toggleStartPicker,
+    ),
   },
   {
-    name: 'Schedule, phone offline',
-    async arrange(app) {
-      await openSchedule(app);
-      await app.setAirplaneMode(true);
-    },
+    name: 'Slot sheet, picking a time',
+    arrange: chainSteps(openSchedule, addSlot, toggleStartPicker),
   },
   {
-    name: 'Schedule, loading',
-    options: { login: null },
-    async arrange(app) {
-      await app.page.route('**/slots', () => {});
-      await app.signIn(TEST_LOGINS.owner);
-      await app.openTab('schedule');
-    },
+    name: 'Slot that leaves an outage uncovered',
+    prepare: changeHomeSite({ site: { exportAllowed: true, chargeBeforeOutages: false } }),
+    arrange: chainSteps(openSchedule, addSlot, selectOption('common.actions.discharge'), app =>
+      app.setSlider(app.t('common.power'), { value: 4, min: 0.1, max: 5 }),
+    ),
   },
+  { name: 'Slot detail', arrange: openSlot('20:00') },
+  {
+    name: 'Slot deletion',
+    arrange: chainSteps(openSlot('20:00'), pressButton('schedule.detail.delete')),
+  },
+  { name: 'Failed slot', prepare: runScenario('slots-failed'), arrange: openSlot('02:00') },
+  {
+    name: 'Electricity tariff',
+    arrange: chainSteps(openSchedule, pressButton('schedule.tariff.title')),
+  },
+  {
+    name: 'System offline, prices failed',
+    prepare: chainSteps(runScenario('site-offline'), failRequests('**/prices?*')),
+    arrange: openSchedule,
+  },
+  { name: 'Schedule, loading', prepare: stallRequests('**/slots'), arrange: openTab('schedule') },
+  {
+    name: 'Schedule, offline without cache',
+    prepare: stallRequests('**/slots'),
+    arrange: chainSteps(openTab('schedule'), enableAirplaneMode),
+  },
+  { name: 'Suggested plan', arrange: openPlan },
   {
     name: 'Plan with a reserve shortfall',
-    async arrange(app) {
-      getHomeSite(app).site.gridImportLimitKW = 1;
-      await openPlan(app, ['set-soc', { socPct: 22 }]);
-    },
+    prepare: changeHomeSite({ site: { gridImportLimitKW: 1 }, battery: { socPct: 22 } }),
+    arrange: openPlan,
   },
-  { name: 'Plan unavailable', arrange: app => openPlan(app, 'site-offline') },
-  {
-    name: 'Schedule, viewer',
-    options: { login: TEST_LOGINS.viewer },
-    arrange: app => openTomorrow(app),
-  },
+  { name: 'Plan unavailable', prepare: runScenario('site-offline'), arrange: openPlan },
+  { name: 'Plan, loading', prepare: stallRequests('**/suggested-plan'), arrange: openPlan },
 ];
