@@ -30,7 +30,7 @@ describe('Check 6: outage reminder', () => {
       await app.runScenario('outage-no-region');
       await app.signIn(TEST_LOGINS.owner);
       await chooseGroupAndLead(app);
-      await app.waitForText('14:05–17:35');
+      await app.waitForText('14:05–\u206017:35');
 
       await app.advanceClock(16 * MINUTE_MS);
 

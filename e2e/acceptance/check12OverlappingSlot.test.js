@@ -6,7 +6,7 @@ it('check 12: a 03:00–05:00 slot over a 02:00–04:00 charge is refused', asyn
   const app = await openTestApp(testContext);
   await app.openTab('schedule');
   await app.getByRole('radio', 'Tomorrow').click();
-  await app.waitForText('02:00–04:00');
+  await app.waitForText('02:00–\u206004:00');
 
   await app.pressButton('Add slot');
   await app.pressButton('Starts');
@@ -14,6 +14,6 @@ it('check 12: a 03:00–05:00 slot over a 02:00–04:00 charge is refused', asyn
   await app.pressButton('Ends');
   await app.getByRole('radio', '05', { exact: true }).click();
 
-  await app.waitForText('Overlaps your 02:00–04:00 charge');
+  await app.waitForText('Overlaps your 02:00–\u206004:00 charge');
   assert.ok(await app.getByRole('button', 'Save slot').isDisabled());
 });

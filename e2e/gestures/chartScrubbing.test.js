@@ -26,7 +26,7 @@ async function dragOnChart(testContext, { deltaX = 0, deltaY = 0 }) {
 
   return {
     hasScrolled: (await chart.boundingBox()).y !== y,
-    hasSelection: (await chart.getAttribute('aria-valuetext')) !== null,
+    hasSelection: await app.getByRole('button', 'Show the whole period').isVisible(),
   };
 }
 

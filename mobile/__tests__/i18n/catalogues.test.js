@@ -1,13 +1,8 @@
 import en from '../../src/i18n/en';
 import uk from '../../src/i18n/uk';
+import { flattenCatalogue } from '../support/flattenCatalogue';
 
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
-
-function flattenCatalogue(node, path = []) {
-  return typeof node === 'string'
-    ? [[path.join('.'), node]]
-    : Object.entries(node).flatMap(([key, child]) => flattenCatalogue(child, [...path, key]));
-}
 
 function mapPlaceholdersByKey(catalogue) {
   return Object.fromEntries(
@@ -34,6 +29,14 @@ describe('translation catalogues', () => {
 
   it.each(Object.entries({ en, uk }))('have every plural form of %s', (language, catalogue) => {
     expect(listMissingPluralKeys(catalogue, language)).toEqual([]);
+  });
+
+  it.each([
+    ['показники', /показ(и|ів)(?![а-яі])/i],
+    ['оберіть', /вибер|вибрати/i],
+    ['Komora', /комор[аиіу]/i],
+  ])('use only «%s» for its concept', (_term, synonymPattern) => {
+    expect(flattenCatalogue(uk).filter(([, text]) => synonymPattern.test(text))).toEqual([]);
   });
 
   it('never use the Ukrainian word for an air-raid alert', () => {

@@ -46,7 +46,9 @@ describe('History screen', () => {
   it('totals the energy of the last seven days', async () => {
     const days = ['2027-01-05', '2027-01-06', TODAY].map(date => buildDailyEnergy(date));
     await openHistory(buildRoutes({ days }));
-    expect(getEnergyChart()).toHaveAccessibleName(/Since 6 Jan: Charged 16.0 kWh, Discharged 11.6/);
+    expect(getEnergyChart()).toHaveAccessibilityValue({
+      text: /Since 6 Jan: Charged 16.0 kWh, Discharged 11.6/,
+    });
   });
 
   it('reads out the selected day', async () => {
@@ -55,7 +57,7 @@ describe('History screen', () => {
       nativeEvent: { actionName: 'increment' },
     });
     expect(getEnergyChart()).toHaveAccessibilityValue({
-      text: /^12 Jan · 1\sh 30\smin without grid: Charged 8.0 kWh, Discharged 5.8 kWh$/,
+      text: /^12 Jan · 1\sh\s30\smin without grid: Charged 8.0 kWh, Discharged 5.8 kWh$/,
     });
   });
 

@@ -89,6 +89,14 @@ describe('marked windows', () => {
     ]);
   });
 
+  it('keeps the duration when the start moves past the end', async () => {
+    await openOutages({ outages: NOT_CONNECTED });
+    await pressByRole('button', 'Mark an outage');
+    await pressByRole('button', /^Starts/);
+    await pressByRole('radio', '18');
+    expect(screen.getByRole('button', { name: 'Ends 21:00' })).toBeOnTheScreen();
+  });
+
   it('explains an overlap', async () => {
     await openOutages({ outages });
     await pressByRole('button', 'Mark an outage');
@@ -97,7 +105,7 @@ describe('marked windows', () => {
 
   it('removes a window', async () => {
     const { server } = await openOutages({ outages });
-    await pressByRole('button', 'Remove 14:00–17:00');
+    await pressByRole('button', 'Remove 14:00–\u206017:00');
     expect(server.listRequests(`DELETE ${WINDOWS_PATH}/window-1`)).toHaveLength(1);
   });
 });
@@ -129,6 +137,6 @@ describe('battery and outages', () => {
     await pressByRole('tab', 'Control');
     await pressByRole('radio', 'Discharge');
     await pressByRole('button', /^Discharge for/);
-    expect(screen.getByText(/Power is off today, 16:00–19:30/)).toBeOnTheScreen();
+    expect(screen.getByText(/Power is off today, 16:00–\u206019:30/)).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSite } from '../support/builders';
 import { replyWithError } from '../support/createMockServer';
-import { pressByRole } from '../support/renderApp';
+import { flushUpdates, pressByRole } from '../support/renderApp';
 import {
   buildSlot,
   getHourInstant,
@@ -11,7 +11,17 @@ import {
 } from '../support/schedule';
 
 const POST_ROUTE = `POST ${SITE_PATH}/slots`;
+const COMMAND_ROUTE = `POST ${SITE_PATH}/commands`;
 const eveningSlot = buildSlot('discharge', 20, 22);
+const runningAction = {
+  type: 'charge',
+  origin: 'userSlot',
+  powerKW: 2,
+  startedAt: getHourInstant(12),
+  endsAt: getHourInstant(14),
+  priorMode: null,
+  suspendedReason: null,
+};
 
 describe('Dashboard and Control', () => {
   it('shows the price of the current hour', async () => {
@@ -26,7 +36,28 @@ describe('Dashboard and Control', () => {
 
   it('shows the next slot', async () => {
     await renderWithSchedule({ slots: [eveningSlot] });
-    expect(screen.getByText('Next: discharge 20:00–22:00')).toBeOnTheScreen();
+    expect(screen.getByText('Next: discharge 20:00–\u206022:00')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Now', 'runs', { runningAction }],
+    [
+      'On hold',
+      'is suspended',
+      { runningAction: { ...runningAction, suspendedReason: 'GRID_OFFLINE' } },
+    ],
+    [
+      'On hold',
+      'is overridden',
+      { runningAction: { ...runningAction, origin: 'outagePrecharge' } },
+    ],
+    ['Planned', 'is on an offline site', { online: false }],
+  ])('says "%s" of a started slot that %s', async (expectedPrefix, _situation, telemetry) => {
+    await renderWithSchedule({
+      slots: [buildSlot('charge', 12, 14, { status: 'running' })],
+      telemetry,
+    });
+    expect(screen.getByText(`${expectedPrefix}: charge 12:00–\u206014:00`)).toBeOnTheScreen();
   });
 
   it('shows the cost of a manual charge in its confirmation', async () => {
@@ -85,10 +116,35 @@ describe('Schedule & prices', () => {
     expect(screen.getByRole('button', { name: 'Add slot' })).toBeDisabled();
   });
 
-  it('leads to Control to change the mode', async () => {
-    await openSchedule({ telemetry: { mode: 'selfConsumption' } });
-    await pressByRole('button', 'Change');
-    expect(screen.getByText('Manual control')).toBeOnTheScreen();
+  it('switches to Arbitrage mode in one tap', async () => {
+    const { server } = await openSchedule({ telemetry: { mode: 'selfConsumption' } });
+    await pressByRole('button', 'Switch');
+    expect(server.listRequests(COMMAND_ROUTE)[0].body).toMatchObject({
+      type: 'setMode',
+      mode: 'arbitrage',
+    });
+  });
+
+  it('says why the switch to Arbitrage mode was refused', async () => {
+    const routes = { [COMMAND_ROUTE]: replyWithError(409, 'COMMAND_PENDING') };
+    await openSchedule({ telemetry: { mode: 'selfConsumption' }, routes });
+    await pressByRole('button', 'Switch');
+    expect(screen.getByText(/Another command is still waiting/)).toBeOnTheScreen();
+  });
+
+  it('stays on the current screen when a tariff is saved after the user has left', async () => {
+    let sendReply;
+    const routes = {
+      [`PATCH ${SITE_PATH}/plan-settings`]: () => new Promise(resolve => (sendReply = resolve)),
+    };
+    await openSchedule({ routes, slots: [eveningSlot] });
+    await pressByRole('button', /Electricity tariff/);
+    await pressByRole('radio', /Two-zone tariff/);
+    await pressByRole('button', 'Back');
+    await pressByRole('button', /20:00/);
+    sendReply(buildSite({ priceZone: 'twoZone' }));
+    await flushUpdates();
+    expect(screen.getByRole('button', { name: 'Edit slot' })).toBeOnTheScreen();
   });
 
   it('loads the prices of a newly picked tariff', async () => {
@@ -114,7 +170,7 @@ describe('Slot sheet', () => {
   });
 
   it.each([
-    [/^Starts/, '21', 'Overlaps your 20:00–22:00 discharge'],
+    [/^Starts/, '21', 'Overlaps your 20:00–\u206022:00 discharge'],
     [/^Starts/, '09', 'That time has already passed'],
     [/^Ends/, '19', 'A slot lasts 15 to 240 minutes'],
   ])('explains why %s at hour %s is refused', async (fieldName, hour, expectedText) => {
@@ -130,7 +186,7 @@ describe('Slot sheet', () => {
     await openSchedule({ routes: { [POST_ROUTE]: refusal } });
     await pressByRole('button', 'Add slot');
     await pressByRole('button', 'Save slot');
-    expect(screen.getByText('Overlaps your 15:00–17:00 charge')).toBeOnTheScreen();
+    expect(screen.getByText('Overlaps your 15:00–\u206017:00 charge')).toBeOnTheScreen();
   });
 
   it('stays open with the reason when saving fails', async () => {
@@ -145,7 +201,7 @@ describe('Slot detail', () => {
   it('sends an edit for that slot', async () => {
     const route = `PATCH ${SITE_PATH}/slots/${eveningSlot.id}`;
     const { server } = await openSchedule({ slots: [eveningSlot], routes: { [route]: {} } });
-    await pressByRole('button', /20:00–22:00/);
+    await pressByRole('button', /20:00–\u206022:00/);
     await pressByRole('button', 'Edit slot');
     await pressByRole('radio', 'Idle');
     await pressByRole('button', 'Save slot');
@@ -159,7 +215,7 @@ describe('Slot detail', () => {
     const slots = [eveningSlot];
     const routes = { [`DELETE ${SITE_PATH}/slots/${eveningSlot.id}`]: () => slots.pop() };
     await openSchedule({ slots, routes });
-    await pressByRole('button', /20:00–22:00/);
+    await pressByRole('button', /20:00–\u206022:00/);
     await pressByRole('button', 'Delete slot');
     await pressByRole('button', 'Delete');
     expect(screen.getByText('No automation plan for today')).toBeOnTheScreen();
@@ -167,7 +223,7 @@ describe('Slot detail', () => {
 
   it('offers no edit for a running slot', async () => {
     await openSchedule({ slots: [buildSlot('charge', 12, 14, { status: 'running' })] });
-    await pressByRole('button', /12:00–14:00/);
+    await pressByRole('button', /12:00–\u206014:00/);
     expect(screen.queryByRole('button', { name: 'Edit slot' })).toBeNull();
   });
 });

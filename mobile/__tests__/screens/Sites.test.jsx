@@ -54,7 +54,7 @@ describe('site switcher', () => {
     await renderWithSites();
     await pressByRole('button', /Home/);
     expect(screen.getByRole('radio', { name: /Bakery/ })).toHaveTextContent(
-      /grid off.*2 alarms.*33/,
+      /grid off.*2 alerts.*33/,
     );
   });
 

@@ -80,9 +80,9 @@ describe('Temperature chart', () => {
   it('summarises the selected range for screen readers', async () => {
     await openTemperature({ buckets: [{ tempC: 25 }, { tempC: 27, tempMaxC: 47 }] });
     await pressByRole('radio', '30 d');
-    expect(getChart()).toHaveAccessibleName(
-      'Temperature chart. Last 30 days: Lowest 24.0 °C, Average 26.0 °C, Highest 47.0 °C',
-    );
+    expect(getChart()).toHaveAccessibilityValue({
+      text: 'Last 30 days: Lowest 24.0 °C, Average 26.0 °C, Highest 47.0 °C',
+    });
   });
 
   it('reads a gap as having no data', async () => {
@@ -94,7 +94,7 @@ describe('Temperature chart', () => {
   it('shows a cached range offline, with its time', async () => {
     const { platform } = await openTemperature();
     await reopenOffline(platform);
-    expect(getChart()).toHaveAccessibleName(/Cached at 13:20: Lowest 24.0 °C/);
+    expect(getChart()).toHaveAccessibilityValue({ text: /Cached at 13:20: Lowest 24.0 °C/ });
   });
 
   it('explains a range that is not cached while offline', async () => {

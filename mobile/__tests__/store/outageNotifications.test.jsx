@@ -99,7 +99,7 @@ describe('outage reminders', () => {
   it('reminds at once of a window first seen inside its lead time', async () => {
     const { platform } = await renderWithOutages({ outages: IMMINENT_OUTAGE });
     expect(platform.localNotifications.listDisplayed()).toMatchObject([
-      { title: 'Power goes off at 13:30', body: 'Home: planned outage 13:30–17:00.' },
+      { title: 'Power goes off at 13:30', body: 'Home: planned outage 13:30–\u206017:00.' },
     ]);
   });
 

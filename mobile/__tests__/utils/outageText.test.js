@@ -21,14 +21,14 @@ describe('describeNextOutage', () => {
   const format = createFormat({ language: 'en', timezone, todayDate: '2027-01-12' });
 
   it.each([
-    ['Next outage 16:00–19:30', {}],
+    ['Next outage 16:00–\u206019:30', {}],
     ['Outage until 19:30', { time: '17:00', gridOnline: false }],
     ['Outage until 19:30', { time: '15:45', gridOnline: false }],
     ['Possible outage until 19:30', { time: '17:00' }],
     ['Unscheduled outage', { gridOnline: false }],
     ['No more outages today', { time: '19:30' }],
     [
-      'Outage tomorrow 08:00–11:00',
+      'Outage tomorrow 08:00–\u206011:00',
       { windows: [buildWindow('08:00', '11:00', { date: '2027-01-13' })] },
     ],
     ['Emergency outages', { emergencyUntil: toIsoString(toKyivMs('24:00')) }],

@@ -1,4 +1,4 @@
-import { getNewSlotValues, keepDuration, toSlot } from '../../src/utils/slotForm';
+import { getNewSlotValues, toSlot } from '../../src/utils/slotForm';
 import { buildSite, START_TIME_MS } from '../support/builders';
 
 const context = { date: '2027-01-12', site: buildSite(), slots: [], nowMs: START_TIME_MS };
@@ -34,15 +34,5 @@ describe('getNewSlotValues', () => {
     const slot = { ...toSlot({ period: buildPeriod(15, 17) }, context), id: 'slot-1' };
     const slots = [{ ...slot, origin: 'user', status: 'planned' }];
     expect(getNewSlotValues({ ...context, slots }).period).toEqual(buildPeriod(17, 19));
-  });
-});
-
-describe('keepDuration', () => {
-  it('moves the end with the start, also past midnight', () => {
-    expect(keepDuration(buildPeriod(2, 4), buildPeriod(23, 4))).toEqual(buildPeriod(23, 1));
-  });
-
-  it('leaves the start when the end changes', () => {
-    expect(keepDuration(buildPeriod(2, 4), buildPeriod(2, 5))).toEqual(buildPeriod(2, 5));
   });
 });

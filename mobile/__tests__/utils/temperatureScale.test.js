@@ -29,6 +29,10 @@ describe('getTemperatureExtent', () => {
     expect(getTemperatureExtent({ min: 20, max: 42 }, thresholds)).toEqual({ min: 18, max: 49 });
   });
 
+  it('leaves out a zone that is far from an ordinary day', () => {
+    expect(getTemperatureExtent({ min: 18, max: 29 }, thresholds).min).toBeGreaterThan(10);
+  });
+
   it('gives a constant temperature a span without any zone', () => {
     expect(getTemperatureExtent({ min: 25, max: 25 }, thresholds)).toEqual({ min: 21, max: 29 });
   });

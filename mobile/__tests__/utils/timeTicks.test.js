@@ -4,9 +4,9 @@ import { listTimeTicks } from '../../src/utils/timeTicks';
 
 function listLabels(range, now, language = 'en') {
   const locale = { language, timezone: 'Europe/Kyiv' };
-  const { formatTime } = createFormat({ ...locale, todayDate: now.slice(0, 10) });
+  const format = createFormat({ ...locale, todayDate: now.slice(0, 10) });
   const history = { range, ...getHistoryPeriod(range, Date.parse(now)) };
-  return listTimeTicks(history, { ...locale, formatTime }).map(tick => tick.label);
+  return listTimeTicks(history, { ...format, timezone: locale.timezone }).map(tick => tick.label);
 }
 
 describe('listTimeTicks', () => {

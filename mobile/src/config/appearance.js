@@ -4,6 +4,12 @@ export const ACTION_APPEARANCE = {
   idle: { icon: 'pause', tone: 'primary' },
 };
 
+export const ACTION_CHART_COLORS = {
+  charge: 'chartCharge',
+  discharge: 'chartDischarge',
+  idle: 'primary',
+};
+
 export const MODE_ICONS = {
   manual: 'gesture-tap',
   selfConsumption: 'home-lightning-bolt',

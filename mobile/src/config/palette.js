@@ -39,6 +39,7 @@ export const LIGHT_COLORS = {
   chartDischarge: '#C77700',
   chartNeutral: '#B3C3FF',
   chartOutage: '#27305A',
+  chartCool: '#8BCEFF',
 };
 
 export const DARK_COLORS = {
@@ -67,6 +68,7 @@ export const DARK_COLORS = {
   chartDischarge: '#F2AE14',
   chartNeutral: '#34468F',
   chartOutage: '#C9D3FF',
+  chartCool: '#1F7DC0',
 };
 
 /** Colour token pairs of the `tone` prop. */

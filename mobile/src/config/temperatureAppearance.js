@@ -1,10 +1,10 @@
-/** Theme tokens for each temperature status. `opacity` separates the two cold zones. */
+/** Theme tokens for each temperature status. */
 export const TEMPERATURE_APPEARANCE = {
-  tooCold: { icon: 'snowflake', tone: 'cold', color: 'cold', opacity: 1 },
-  cool: { icon: 'thermometer-low', tone: 'cold', color: 'cold', opacity: 0.45 },
-  normal: { icon: 'thermometer', tone: 'success', color: 'chartCharge', opacity: 1 },
-  warm: { icon: 'thermometer-high', tone: 'warning', color: 'chartDischarge', opacity: 1 },
-  tooHot: { icon: 'thermometer-alert', tone: 'error', color: 'error', opacity: 1 },
+  tooCold: { icon: 'snowflake', tone: 'cold', color: 'cold' },
+  cool: { icon: 'thermometer-low', tone: 'cold', color: 'chartCool' },
+  normal: { icon: 'thermometer', tone: 'success', color: 'chartCharge' },
+  warm: { icon: 'thermometer-high', tone: 'warning', color: 'chartDischarge' },
+  tooHot: { icon: 'thermometer-alert', tone: 'error', color: 'error' },
 };
 
 const SENSOR_LOST_APPEARANCE = { icon: 'thermometer-off', tone: 'warning' };

@@ -77,7 +77,3 @@ export function describeAlarm({ code, source, severity, params }, format) {
     steps: steps.map(step => t(`alarmCodes.steps.${step}`)),
   };
 }
-
-export function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

@@ -1,7 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
-import { capitalizeText } from './alarmText';
 import { sumField, summarizeSeries } from './historySeries';
-import { joinParts } from './text';
+import { capitalizeText, joinParts } from './text';
 
 const MAX_INSTANT_BUCKET_MS = 5 * MINUTE_MS;
 

@@ -46,6 +46,7 @@ export function createNumberFormat({ t, language }) {
     formatPower: powerKW => formatQuantity(powerKW, 1, 'kW'),
     formatEnergy: energyKWh => formatQuantity(energyKWh, 1, 'kWh'),
     formatTemperature: (tempC, digitCount = 1) => formatQuantity(tempC, digitCount, 'celsius'),
+    formatPrice: priceUahPerKWh => formatQuantity(priceUahPerKWh, 2, 'uahPerKWh'),
     formatMoney: amountUah => formatQuantity(amountUah, 2, 'uah'),
   };
 }

@@ -1,25 +1,16 @@
 import { ACTIONS } from '@komora/domain/commands';
 import { validateSlot } from '@komora/domain/slots';
-import { toInstantMs, toIsoString, toWallClock } from '@komora/domain/time';
+import { toWallClock } from '@komora/domain/time';
 import { number, object, string } from 'yup';
+import { buildPeriod, toInstants } from './clockPeriod';
 
 // Form values are `{action, powerKW, period: {startMinute, endMinute}}` in the site's wall-clock
 // time. `context` is `{slotId, date, site, slots, nowMs}`.
 
-const MINUTES_PER_DAY = 24 * 60;
 const DEFAULT_DURATION_MIN = 120;
 
-/** An end that is not after the start belongs to the next day. */
 export function toSlot({ action, powerKW, period }, { slotId, date, site }) {
-  const { startMinute, endMinute } = period;
-  const toInstant = minute => toIsoString(toInstantMs(date, minute, site.timezone));
-  return {
-    id: slotId,
-    start: toInstant(startMinute),
-    end: toInstant(endMinute > startMinute ? endMinute : endMinute + MINUTES_PER_DAY),
-    action,
-    powerKW,
-  };
+  return { id: slotId, ...toInstants(period, date, site.timezone), action, powerKW };
 }
 
 function findViolation(values, context) {
@@ -59,16 +50,7 @@ export function getNewSlotValues(context) {
   const candidates = Array.from({ length: 24 }, (_, hour) => ({
     action: 'charge',
     powerKW: getDefaultPowerKW(context.site),
-    period: {
-      startMinute: hour * 60,
-      endMinute: (hour * 60 + DEFAULT_DURATION_MIN) % MINUTES_PER_DAY,
-    },
+    period: buildPeriod(hour * 60, DEFAULT_DURATION_MIN),
   }));
   return candidates.find(values => !findViolation(values, context)) ?? candidates[23];
-}
-
-/** Moves the end along with a changed start, so that the duration stays. */
-export function keepDuration(previousPeriod, { startMinute, endMinute }) {
-  const shiftMin = startMinute - previousPeriod.startMinute;
-  return { startMinute, endMinute: (endMinute + shiftMin + MINUTES_PER_DAY) % MINUTES_PER_DAY };
 }

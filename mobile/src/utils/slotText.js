@@ -17,12 +17,11 @@ export function describeSlotResult({ t }, { message }) {
   return message ? t([`schedule.slotReasons.${message}`, 'schedule.slotReasons.UNKNOWN']) : null;
 }
 
-/** Returns a list row's text: action, power, and the measured energy or why the slot did not run. */
+/** Returns a list row's text: the action with its measured energy, or its power and why it did not run. */
 export function summarizeSlot(format, slot, site) {
-  const { t, formatEnergy, formatPower } = format;
+  const { t, formatEnergy } = format;
   if (slot.status === 'done' && slot.energyKWh > 0) {
-    const action = `${t(`common.actions.${slot.action}`)} ${formatPower(slot.powerKW)}`;
-    return joinParts(action, formatEnergy(slot.energyKWh));
+    return joinParts(t(`common.actions.${slot.action}`), formatEnergy(slot.energyKWh));
   }
   const origin = slot.origin === 'user' && t('schedule.yours');
   const lines = [
@@ -32,13 +31,9 @@ export function summarizeSlot(format, slot, site) {
   return lines.filter(Boolean).join('\n');
 }
 
-export function formatPrice({ t, formatNumber }, priceUahPerKWh) {
-  return `${formatNumber(priceUahPerKWh, 2)}\u00A0${t('common.units.uahPerKWh')}`;
-}
-
 export function describePlanReason(format, { code, params }) {
   return format.t([`schedule.planReasons.${code}`, 'schedule.planReasons.UNKNOWN'], {
-    price: format.formatMoney(params.priceUahPerKWh),
+    price: format.formatPrice(params.priceUahPerKWh),
     time: params.outageStart && format.formatTime(params.outageStart),
   });
 }

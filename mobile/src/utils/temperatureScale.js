@@ -41,7 +41,7 @@ export function getTemperatureExtent(summary, thresholds) {
   const boundariesC = listZoneBoundariesC(thresholds);
   const { min, max } = summary ?? { min: boundariesC[0], max: Math.max(...boundariesC) };
   const getDistanceC = boundaryC => Math.max(min - boundaryC, boundaryC - max);
-  const reachC = Math.max(MIN_CHART_SPAN_C / 2, 1.5 * (max - min));
+  const reachC = Math.max(MIN_CHART_SPAN_C / 2, (max - min) / 2);
   const crossedBoundaryC = boundariesC.find(boundaryC => getDistanceC(boundaryC) <= 0);
   // Data that has left the normal zone is heading for the next boundary on the same side.
   const originC = crossedBoundaryC ?? (min + max) / 2;

@@ -3,6 +3,10 @@ export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function normalizeForSearch(text) {
   // Keyboards produce three different apostrophes for Ukrainian.
   return text.normalize().toLowerCase().replace(/['’ʼ]/g, '');

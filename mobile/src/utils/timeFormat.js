@@ -2,6 +2,8 @@ import { addDays, getLocalDate, MINUTE_MS, toWallClock } from '@komora/domain/ti
 import dayjs from 'dayjs';
 import 'dayjs/locale/uk';
 
+// Keeps a line from breaking after the dash of a range.
+const WORD_JOINER = '\u2060';
 const RELATIVE_DAYS = { yesterday: -1, today: 0, tomorrow: 1 };
 
 export function padTwoDigits(number) {
@@ -24,15 +26,18 @@ export function createTimeFormat({ t, language, timezone, todayDate }) {
 
   function formatTimeRange(start, end) {
     const endTime = formatTime(end);
-    return `${formatTime(start)}–${endTime === '00:00' ? '24:00' : endTime}`;
+    return `${formatTime(start)}–${WORD_JOINER}${endTime === '00:00' ? '24:00' : endTime}`;
   }
 
   /** Formats a YYYY-MM-DD date as "8 Jan". */
+  function formatDayMonth(date) {
+    return dayjs(date).locale(language).format('D MMM');
+  }
+
+  /** Formats a YYYY-MM-DD date as "8 Jan", with the year unless it is the current one. */
   function formatDate(date) {
     const isCurrentYear = dayjs(date).isSame(todayDate, 'year');
-    return dayjs(date)
-      .locale(language)
-      .format(isCurrentYear ? 'D MMM' : 'D MMM YYYY');
+    return isCurrentYear ? formatDayMonth(date) : `${formatDayMonth(date)} ${dayjs(date).year()}`;
   }
 
   /** Returns "today", "yesterday", "tomorrow" or "8 Jan". */
@@ -70,6 +75,7 @@ export function createTimeFormat({ t, language, timezone, todayDate }) {
   return {
     formatTime,
     formatTimeRange,
+    formatDayMonth,
     formatDate,
     formatDay,
     formatDateTime,

@@ -1,17 +1,10 @@
 import { listRecentDates } from '@komora/domain/history';
-import { MINUTE_MS, toInstantMs } from '@komora/domain/time';
-import dayjs from 'dayjs';
-import 'dayjs/locale/uk';
+import { QUARTER_HOUR_MS } from '@komora/domain/slots';
+import { toInstantMs } from '@komora/domain/time';
 
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const TICK_HOURS = [0, 6, 12, 18];
 // Days before today that get a label, chosen to keep clear of the label at the end of the axis.
 const TICK_DAY_OFFSETS = { '7d': [6, 4, 2], '30d': [28, 21, 14, 7] };
-
-/** Formats a YYYY-MM-DD date without its year, for which an axis has no room. */
-export function formatAxisDate(date, language) {
-  return dayjs(date).locale(language).format('D MMM');
-}
 
 function listClockTimesMs({ range, startMs, endMs }, timezone) {
   if (range === '1h') {
@@ -24,7 +17,7 @@ function listClockTimesMs({ range, startMs, endMs }, timezone) {
 }
 
 /** Lists the `{timeMs, label}` ticks of a history period, at round times of the site's clock. */
-export function listTimeTicks(history, { timezone, language, formatTime }) {
+export function listTimeTicks(history, { timezone, formatDayMonth, formatTime }) {
   const dayOffsets = TICK_DAY_OFFSETS[history.range];
   if (!dayOffsets) {
     return listClockTimesMs(history, timezone).map(timeMs => ({
@@ -35,6 +28,6 @@ export function listTimeTicks(history, { timezone, language, formatTime }) {
   const dates = listRecentDates(dayOffsets[0] + 1, history.endMs, timezone).reverse();
   return dayOffsets.map(offset => ({
     timeMs: toInstantMs(dates[offset], 0, timezone),
-    label: formatAxisDate(dates[offset], language),
+    label: formatDayMonth(dates[offset]),
   }));
 }

@@ -4,7 +4,7 @@ import usePendingCallback from '../../hooks/usePendingCallback';
 import { joinParts } from '../../utils/text';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
-import Typography from '../common/Typography';
+import ConnectionNotice from '../common/ConnectionNotice';
 
 /** The Acknowledge button, or who acknowledged the alarm, or why the user cannot. */
 export default function AlarmAcknowledgement({ alarm, onAcknowledge }) {
@@ -23,11 +23,7 @@ export default function AlarmAcknowledgement({ alarm, onAcknowledge }) {
   }
   return (
     <>
-      {!isConnected && (
-        <Typography variant="caption" color="muted" align="center">
-          {t('common.connectToControl')}
-        </Typography>
-      )}
+      <ConnectionNotice />
       <Button
         icon="check"
         label={t('alerts.detail.acknowledge')}

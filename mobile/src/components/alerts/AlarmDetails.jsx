@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import useAlarmFormat from '../../hooks/useAlarmFormat';
-import { capitalizeText, describeAlarm, getAlarmPhase } from '../../utils/alarmText';
-import { joinParts } from '../../utils/text';
+import { describeAlarm, getAlarmPhase } from '../../utils/alarmText';
+import { capitalizeText, joinParts } from '../../utils/text';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import RowGroup from '../common/RowGroup';

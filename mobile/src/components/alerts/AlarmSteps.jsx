@@ -13,7 +13,13 @@ export default function AlarmSteps({ steps }) {
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={[styles.number, { backgroundColor: colors.tint }]}>
-            <Typography variant="caption" weight="bold" color="primary" align="center">
+            <Typography
+              variant="caption"
+              weight="bold"
+              color="primary"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {index + 1}
             </Typography>
           </View>

@@ -4,6 +4,7 @@ import { RADII } from '../../config/theme';
 import useAlarmSummary from '../../hooks/useAlarmSummary';
 import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useSite from '../../hooks/useSite';
 import { describeAlarm } from '../../utils/alarmText';
 import { joinParts } from '../../utils/text';
@@ -16,6 +17,7 @@ export default function CriticalAlarmBanner() {
   const navigation = useNavigation();
   const colors = useColors();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const site = useSite();
   const { criticalAlarms } = useAlarmSummary();
   const [alarm, ...otherAlarms] = criticalAlarms.filter(({ siteId }) => siteId === site.id);
@@ -35,9 +37,11 @@ export default function CriticalAlarmBanner() {
       style={[styles.card, { backgroundColor: colors.errorContainer }]}
       onPress={() => navigation.navigate('AlertDetail', { alarmId: alarm.id })}
     >
-      <View style={[styles.tile, { backgroundColor: colors.error }]}>
-        <Icon name={icon} color="errorContainer" />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.tile, { backgroundColor: colors.error }]}>
+          <Icon name={icon} color="errorContainer" />
+        </View>
+      )}
       <View style={styles.text}>
         <Typography weight="bold" color="error">
           {title}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { STATUS_APPEARANCE } from '../../config/appearance';
+import { Platform } from 'react-native';
 import useConnection from '../../hooks/useConnection';
 import usePreferences from '../../hooks/usePreferences';
-import Banner from '../common/Banner';
+import ConnectionNotice from '../common/ConnectionNotice';
+import FailureBanner from '../common/FailureBanner';
+import Footnote from '../common/Footnote';
 import SectionHeader from '../common/SectionHeader';
 import SkeletonCard from '../common/SkeletonCard';
-import Typography from '../common/Typography';
 import NotificationPermissionBanner from './NotificationPermissionBanner';
 import NotificationToggles from './NotificationToggles';
 
@@ -20,26 +20,13 @@ export default function NotificationSection() {
     <>
       <SectionHeader subtle title={t('alerts.settings.title')} />
       <NotificationPermissionBanner />
-      {failure && (
-        <Banner
-          {...STATUS_APPEARANCE[failure]}
-          title={t(`common.status.${failure}`)}
-          message={!isConnected && t('common.connectToControl')}
-          actionLabel={t('common.retry')}
-          onAction={failure === 'offline' ? undefined : refresh}
-        />
-      )}
+      <ConnectionNotice />
+      {isConnected && failure && <FailureBanner failure={failure} onRetry={refresh} />}
       {!savedPrefs && !failure && <SkeletonCard rowCount={4} />}
       {savedPrefs && (
         <NotificationToggles prefs={prefs} disabled={!isConnected} onChange={updatePrefs} />
       )}
-      <Typography variant="caption" color="muted" style={styles.note}>
-        {t('alerts.settings.deliveryNote')}
-      </Typography>
+      <Footnote>{t('alerts.settings.deliveryNote', { context: Platform.OS })}</Footnote>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { marginTop: -4, paddingHorizontal: 4 },
-});

@@ -1,24 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useColors from '../../hooks/useColors';
-import usePlatform from '../../hooks/usePlatform';
+import SkeletonView from '../common/SkeletonView';
 
 /** The loading state of a TimeSeriesChart: its readout and its two panels. */
 export default function ChartSkeleton() {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { Skeleton } = usePlatform();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <Skeleton backgroundColor={colors.tint} highlightColor={colors.background}>
-        <View style={styles.layout}>
-          <View style={styles.caption} />
-          <View style={styles.statistics} />
-          <View style={styles.valuePanel} />
-          <View style={styles.powerPanel} />
-        </View>
-      </Skeleton>
-    </View>
+    <SkeletonView>
+      <View style={styles.layout}>
+        <View style={styles.caption} />
+        <View style={styles.statistics} />
+        <View style={styles.valuePanel} />
+        <View style={styles.powerPanel} />
+      </View>
+    </SkeletonView>
   );
 }
 

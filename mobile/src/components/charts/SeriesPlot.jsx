@@ -1,12 +1,21 @@
+import { DAY_MS } from '@komora/domain/time';
 import { Path } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
-import { buildBandPath, buildLinePath } from '../../utils/chartPath';
+import { buildBandPath, buildLinePath, splitAtGaps } from '../../utils/chartPath';
+import { mergePoints } from '../../utils/historySeries';
 
 export const BAND_OPACITY = 0.25;
 
-/** Draws each of `runs` as a line of means over a minimum to maximum band. */
-export default function SeriesPlot({ runs, fields, layout: { scaleX, scaleY }, lineWidth = 2.25 }) {
+/** A month of daily cycles is too dense to read, so it is drawn as daily ranges and means. */
+function listRuns(history, fields) {
+  const maxGroupSize = history.range === '30d' ? DAY_MS / history.bucketMs : 1;
+  return splitAtGaps(history, fields.mean).map(run => mergePoints(run, fields, maxGroupSize));
+}
+
+/** Draws the `fields` of `history` as a line of means over a minimum to maximum band. */
+export default function SeriesPlot({ history, fields, layout: { scaleX, scaleY } }) {
   const colors = useColors();
+  const runs = listRuns(history, fields);
   const accessors = {
     getX: point => scaleX(point.middleMs),
     getY: point => scaleY(point[fields.mean]),
@@ -30,7 +39,7 @@ export default function SeriesPlot({ runs, fields, layout: { scaleX, scaleY }, l
         stroke={colors.accent}
         strokeLinecap="round"
         strokeLinejoin="round"
-        strokeWidth={lineWidth}
+        strokeWidth={2.25}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import useFormat from '../../hooks/useFormat';
-import useLanguage from '../../hooks/useLanguage';
 import useSite from '../../hooks/useSite';
 import { listTimeTicks } from '../../utils/timeTicks';
 import ChartLabel from './ChartLabel';
@@ -9,11 +8,10 @@ const END_LABEL_CLEARANCE = 54;
 
 /** Labels round times of the period, and its end as "Now" while the data is current. */
 export default function TimeAxis({ history, layout, isCurrent }) {
-  const { t, formatTime } = useFormat();
-  const { language } = useLanguage();
+  const { t, formatDayMonth, formatTime } = useFormat();
   const { timezone } = useSite();
   const { scaleX, width } = layout;
-  const ticks = listTimeTicks(history, { timezone, language, formatTime }).filter(
+  const ticks = listTimeTicks(history, { timezone, formatDayMonth, formatTime }).filter(
     tick => scaleX(tick.timeMs) <= width - END_LABEL_CLEARANCE,
   );
   return (

@@ -40,20 +40,21 @@ export default function TimeSeriesChart({ history, isCurrent, series, extent, Va
     [width, history, min, max],
   );
   const { bucket, bucketCount, selectIndex, clearSelection } = useSelectedBucket(history);
-  const periodReadout = buildPeriodReadout(format, { history, series, isCurrent });
-  const bucketReadout = bucket && buildBucketReadout(format, { bucket, series });
+  const readout = bucket
+    ? buildBucketReadout(format, { bucket, series })
+    : buildPeriodReadout(format, { history, series, isCurrent });
 
   return (
     <>
-      <ChartReadout {...(bucketReadout ?? periodReadout)} onClear={bucket && clearSelection} />
+      <ChartReadout {...readout} onClear={bucket && clearSelection} />
       <ScrubArea
         left={layout.left}
         right={layout.scaleX(history.startMs + bucketCount * history.bucketMs)}
         itemCount={bucketCount}
         selectedIndex={bucket?.index ?? null}
         onSelect={selectIndex}
-        label={`${series.name}. ${describeReadout(periodReadout)}`}
-        valueText={bucket ? describeReadout(bucketReadout) : undefined}
+        label={series.name}
+        valueText={describeReadout(readout)}
         onLayout={handleLayout}
         style={styles.plotArea}
       >

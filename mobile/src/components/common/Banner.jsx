@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TONES } from '../../config/palette';
 import { MIN_TOUCH_SIZE, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
@@ -25,10 +24,12 @@ export default function Banner({
   const isLargeText = useIsLargeText();
   const { foreground, background } = TONES[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {loading && <ActivityIndicator size={22} color={colors[foreground]} />}
-      {!loading && !isLargeText && <Icon name={icon} color={foreground} />}
-      <View style={styles.content}>
+    <View
+      style={[styles.banner, onAction && styles.wrapping, { backgroundColor: colors[background] }]}
+    >
+      <View style={[styles.body, isLargeText && styles.wideBody]}>
+        {loading && <ActivityIndicator color={colors[foreground]} />}
+        {!loading && !isLargeText && <Icon name={icon} color={foreground} />}
         <View accessible aria-live="polite" style={styles.text}>
           <Typography variant="label" color={foreground}>
             {title}
@@ -39,25 +40,29 @@ export default function Banner({
             </Typography>
           )}
         </View>
-        {onAction && (
-          <PressableSurface
-            onPress={onAction}
-            style={[styles.action, { backgroundColor: colors.card }]}
-          >
-            <Typography variant="label" color={foreground}>
-              {actionLabel}
-            </Typography>
-          </PressableSurface>
-        )}
       </View>
-      {onDismiss && (
-        <View style={styles.dismiss}>
-          <IconButton
-            icon="close"
-            label={t('common.dismiss')}
-            color={foreground}
-            onPress={onDismiss}
-          />
+      {(onAction || onDismiss) && (
+        <View style={styles.buttons}>
+          {onAction && (
+            <PressableSurface
+              onPress={onAction}
+              style={[styles.action, { backgroundColor: colors.card }]}
+            >
+              <Typography variant="label" color={foreground}>
+                {actionLabel}
+              </Typography>
+            </PressableSurface>
+          )}
+          {onDismiss && (
+            <View style={styles.dismiss}>
+              <IconButton
+                icon="close"
+                label={t('common.dismiss')}
+                color={foreground}
+                onPress={onDismiss}
+              />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -69,18 +74,29 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: RADII.button,
     flexDirection: 'row',
-    gap: 10,
+    gap: 8,
+    justifyContent: 'flex-end',
     paddingHorizontal: 14,
     paddingVertical: 12,
   },
-  content: { alignItems: 'center', flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  text: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  body: {
+    alignItems: 'center',
+    flexBasis: 200,
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 10,
+  },
+  wideBody: { flexBasis: '100%' },
+  text: { flex: 1, gap: 1 },
+  buttons: { alignItems: 'center', flexDirection: 'row', maxWidth: '100%' },
   action: {
     borderRadius: MIN_TOUCH_SIZE / 2,
+    flexShrink: 1,
     justifyContent: 'center',
-    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 16,
   },
-  dismiss: { margin: -10 },
+  dismiss: { marginRight: -10, marginVertical: -4 },
 });

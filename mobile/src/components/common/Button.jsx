@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
 import Icon from './Icon';
@@ -16,7 +15,7 @@ const VARIANTS = {
   heroTonal: { foreground: 'onHero', background: 'heroPanel' },
   heroText: { foreground: 'mutedOnHero' },
 };
-const DISABLED_VARIANT = { foreground: 'muted', background: 'tint' };
+const DISABLED_VARIANT = { foreground: 'outline', background: 'tint' };
 
 export default function Button({
   label,
@@ -38,13 +37,12 @@ export default function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        disabled && styles.disabled,
         { backgroundColor: colors[background] },
         style,
       ]}
       {...pressableProps}
     >
-      {loading && <ActivityIndicator size={18} color={colors[foreground]} />}
+      {loading && <ActivityIndicator color={colors[foreground]} />}
       {icon && !loading && <Icon name={icon} size={18} color={foreground} />}
       <Typography
         variant={compact ? 'label' : 'body'}
@@ -71,6 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   compact: { borderRadius: MIN_TOUCH_SIZE / 2, minHeight: MIN_TOUCH_SIZE },
-  disabled: { opacity: 0.7 },
   label: { flexShrink: 1 },
 });

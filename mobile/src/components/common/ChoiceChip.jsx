@@ -10,7 +10,6 @@ export default function ChoiceChip({
   selected,
   inset = false,
   disabled = false,
-  style,
   ...pressableProps
 }) {
   const colors = useColors();
@@ -25,7 +24,6 @@ export default function ChoiceChip({
         inset && styles.inset,
         disabled && styles.disabled,
         { backgroundColor: selected ? colors.primary : unselectedColor },
-        style,
       ]}
       {...pressableProps}
     >

@@ -7,9 +7,21 @@ import PressableSurface from './PressableSurface';
 import { useRowDividerStyle } from './RowGroup';
 import Typography from './Typography';
 
+// On a narrower screen, in units of scaled text, a long word needs the whole width of the row.
+const SIDE_ACCESSORY_MIN_WIDTH = 210;
+
+function Chevron() {
+  return (
+    <View style={styles.chevron}>
+      <Icon name="chevron-right" color="muted" />
+    </View>
+  );
+}
+
 /**
  * `subtitle` is a string or an element. `trailing` (a chip, a button) wraps under the text if it
- * leaves less than `minTextWidth`. `accessory` stays at the edge; pressable rows get a chevron.
+ * leaves less than `minTextWidth`. `accessory` stays at the edge except at the largest font scales;
+ * a pressable row with neither gets a chevron. `dense` leaves the spacing to the parent.
  */
 export default function ListRow({
   icon,
@@ -18,21 +30,24 @@ export default function ListRow({
   subtitle,
   trailing,
   onPress,
-  accessory = onPress && !trailing && <Icon name="chevron-right" color="muted" />,
+  accessory,
   minTextWidth = 108,
+  dense = false,
   disabled = false,
   style,
   ...containerProps
 }) {
   const dividerStyle = useRowDividerStyle();
   const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText(SIDE_ACCESSORY_MIN_WIDTH);
+  const hasChevron = Boolean(onPress) && !trailing && accessory === undefined;
   const Container = onPress ? PressableSurface : View;
   return (
     <View style={dividerStyle}>
       <Container
         onPress={onPress}
         disabled={disabled}
-        style={[styles.row, disabled && styles.disabled, style]}
+        style={[styles.row, !dense && styles.padded, disabled && styles.disabled, style]}
         {...containerProps}
       >
         {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
@@ -48,15 +63,19 @@ export default function ListRow({
             )}
           </View>
           {trailing}
+          {isStacked && accessory}
         </View>
-        {accessory}
+        {!isStacked && (hasChevron ? <Chevron /> : accessory)}
       </Container>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: 12, minHeight: 60, paddingVertical: 10 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 12 },
+  padded: { minHeight: 60, paddingVertical: 10 },
+  // The glyph has wide side bearings.
+  chevron: { marginLeft: -10, marginRight: -4 },
   content: {
     alignItems: 'center',
     columnGap: 8,

@@ -9,7 +9,7 @@ export default function PowerSlider({ maxPowerKW, ...sliderProps }) {
   const stepKW = maxPowerKW > FINE_STEP_MAX_POWER_KW ? 0.5 : 0.1;
   return (
     <Slider
-      label={t('control.manual.power')}
+      label={t('common.power')}
       min={stepKW}
       max={maxPowerKW}
       step={stepKW}

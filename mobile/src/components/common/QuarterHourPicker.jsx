@@ -1,47 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { padTwoDigits } from '../../utils/timeFormat';
-import ChoiceChip from './ChoiceChip';
+import ChoiceGrid from './ChoiceGrid';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const MINUTES = [0, 15, 30, 45];
+const HOUR_OPTIONS = Array.from({ length: 24 }, (_, value) => ({
+  value,
+  label: padTwoDigits(value),
+}));
+const MINUTE_OPTIONS = [0, 15, 30, 45].map(value => ({ value, label: `:${padTwoDigits(value)}` }));
 
 export default function QuarterHourPicker({ minuteOfDay, onChange }) {
   const { t } = useTranslation();
   const selectedHour = Math.floor(minuteOfDay / 60);
   const selectedMinute = minuteOfDay % 60;
   return (
-    <View style={styles.picker}>
-      <View role="radiogroup" aria-label={t('common.timeRange.hour')} style={styles.grid}>
-        {HOURS.map(hour => (
-          <ChoiceChip
-            key={hour}
-            inset
-            label={padTwoDigits(hour)}
-            selected={hour === selectedHour}
-            onPress={() => onChange(hour * 60 + selectedMinute)}
-            style={styles.cell}
-          />
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={t('common.timeRange.minutes')} style={styles.grid}>
-        {MINUTES.map(minute => (
-          <ChoiceChip
-            key={minute}
-            inset
-            label={`:${padTwoDigits(minute)}`}
-            selected={minute === selectedMinute}
-            onPress={() => onChange(selectedHour * 60 + minute)}
-            style={styles.cell}
-          />
-        ))}
-      </View>
-    </View>
+    <>
+      <ChoiceGrid
+        label={t('common.timeRange.hour')}
+        options={HOUR_OPTIONS}
+        value={selectedHour}
+        onChange={hour => onChange(hour * 60 + selectedMinute)}
+      />
+      <ChoiceGrid
+        label={t('common.timeRange.minutes')}
+        options={MINUTE_OPTIONS}
+        value={selectedMinute}
+        onChange={minute => onChange(selectedHour * 60 + minute)}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { gap: 12 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  cell: { flexBasis: '15%', flexGrow: 1 },
-});

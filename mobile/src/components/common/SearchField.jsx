@@ -1,30 +1,53 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Searchbar } from 'react-native-paper';
-import { RADII } from '../../config/theme';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { FONT_FAMILIES, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
+import Icon from './Icon';
+import IconButton from './IconButton';
+
+// The placeholder cannot wrap.
+const MAX_FONT_SCALE = 1.5;
 
 export default function SearchField({ label, value, onChange, ...inputProps }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Searchbar
-      aria-label={label}
-      placeholder={label}
-      placeholderTextColor={colors.muted}
-      searchAccessibilityLabel={t('common.search')}
-      clearAccessibilityLabel={t('common.clear')}
-      autoCorrect={false}
-      value={value}
-      onChangeText={onChange}
-      inputStyle={[styles.input, { color: colors.text }]}
-      style={[styles.field, { backgroundColor: colors.tint }]}
-      {...inputProps}
-    />
+    <View style={[styles.field, { backgroundColor: colors.tint }]}>
+      <Icon name="magnify" color="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChange}
+        style={[styles.input, { color: colors.text }]}
+        {...inputProps}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { borderRadius: RADII.button },
-  input: { minHeight: 52 },
+  field: {
+    alignItems: 'center',
+    borderRadius: RADII.button,
+    flexDirection: 'row',
+    gap: 8,
+    paddingLeft: 16,
+    paddingRight: 4,
+  },
+  input: { flex: 1, fontFamily: FONT_FAMILIES.regular, fontSize: 16, minHeight: 52, minWidth: 0 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import IconLabel from './IconLabel';
 import PressableSurface from './PressableSurface';
 
@@ -9,6 +10,8 @@ const TRACK_PADDING = 3;
 /** `options` is `[{value, label, icon?}]`. Segments wrap onto further lines at large font scales. */
 export default function SegmentedControl({ label, options, value, onChange, disabled = false }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const hasEqualHalves = options.length === 2 && !isLargeText;
   return (
     <View
       role="radiogroup"
@@ -25,7 +28,11 @@ export default function SegmentedControl({ label, options, value, onChange, disa
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              hasEqualHalves && styles.half,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
           >
             <IconLabel
               icon={option.icon}
@@ -56,5 +63,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 4,
   },
+  half: { flexBasis: 0 },
   disabled: { opacity: DISABLED_OPACITY },
 });

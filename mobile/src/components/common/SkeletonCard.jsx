@@ -1,10 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import useColors from '../../hooks/useColors';
-import usePlatform from '../../hooks/usePlatform';
 import Card from './Card';
+import SkeletonView from './SkeletonView';
 
-// The skeleton library reads `style.width` of plain Views, so these are elements with flat styles.
 function renderRow(_, index) {
   return (
     <View key={index} style={styles.row}>
@@ -29,18 +26,15 @@ function renderChart() {
 
 /** The loading state of a card: `variant` 'rows' with `rowCount` rows, or 'chart'. */
 export default function SkeletonCard({ variant = 'rows', rowCount = 3 }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { Skeleton } = usePlatform();
   return (
-    <Card accessible role="progressbar" aria-label={t('common.loading')}>
-      <Skeleton backgroundColor={colors.tint} highlightColor={colors.background}>
+    <Card>
+      <SkeletonView>
         {variant === 'chart' ? (
           renderChart()
         ) : (
           <View style={styles.rows}>{Array.from({ length: rowCount }, renderRow)}</View>
         )}
-      </Skeleton>
+      </SkeletonView>
     </Card>
   );
 }

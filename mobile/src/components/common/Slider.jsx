@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import { clampValue, snapToStep } from '../../utils/numbers';
+import AdjustableArea from './AdjustableArea';
 import ProgressBar from './ProgressBar';
 import Typography from './Typography';
 
 const THUMB_SIZE = 26;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** `valueText` is the formatted value, shown opposite `label` and read by screen readers. */
 export default function Slider({
@@ -28,32 +27,10 @@ export default function Slider({
 
   function changeValue(rawValue) {
     const nextValue = snapToStep(rawValue, { min, max, step });
-    if (!disabled && nextValue !== value) {
+    if (nextValue !== value) {
       onChange(nextValue);
     }
   }
-
-  function handleTouch({ x }) {
-    changeValue(min + ((x - THUMB_SIZE / 2) / travelWidth) * (max - min));
-  }
-
-  function handleAccessibilityAction({ nativeEvent }) {
-    changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step);
-  }
-
-  // A vertical drag fails the pan, so scrolling across a slider never changes its value.
-  const panGesture = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(!disabled)
-    .activeOffsetX([-4, 4])
-    .failOffsetY([-10, 10])
-    .onStart(handleTouch)
-    .onUpdate(handleTouch);
-  const tapGesture = Gesture.Tap()
-    .runOnJS(true)
-    .enabled(!disabled)
-    .maxDistance(10)
-    .onStart(handleTouch);
 
   return (
     <View style={disabled && styles.disabled}>
@@ -65,31 +42,27 @@ export default function Slider({
           {valueText}
         </Typography>
       </View>
-      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
+      <AdjustableArea
+        label={label}
+        valueText={valueText}
+        disabled={disabled}
+        onTouch={x => changeValue(min + ((x - THUMB_SIZE / 2) / travelWidth) * (max - min))}
+        onStep={direction => changeValue(value + direction * step)}
+        onLayout={handleLayout}
+        style={styles.touchArea}
+      >
+        <ProgressBar fraction={fraction} />
         <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={label}
-          aria-disabled={disabled}
-          aria-valuetext={valueText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
-          onLayout={handleLayout}
-          style={styles.touchArea}
-        >
-          <ProgressBar fraction={fraction} />
-          <View
-            style={[
-              styles.thumb,
-              {
-                backgroundColor: colors.card,
-                borderColor: colors.primary,
-                left: fraction * travelWidth,
-              },
-            ]}
-          />
-        </View>
-      </GestureDetector>
+          style={[
+            styles.thumb,
+            {
+              backgroundColor: colors.card,
+              borderColor: colors.primary,
+              left: fraction * travelWidth,
+            },
+          ]}
+        />
+      </AdjustableArea>
     </View>
   );
 }

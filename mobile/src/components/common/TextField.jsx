@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { RADII } from '../../config/theme';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useColors from '../../hooks/useColors';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import IconLabel from './IconLabel';
@@ -16,10 +18,13 @@ import IconLabel from './IconLabel';
 export default function TextField({ control, name, label, icon, secure = false, ...inputProps }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const errorMessage = fieldState.error?.message;
+  const errorText = errorMessage && t(errorMessage.key ?? errorMessage, errorMessage.params);
+  useAnnouncement(errorText);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
 
   function handleBlur() {
@@ -38,7 +43,7 @@ export default function TextField({ control, name, label, icon, secure = false, 
           },
         ]}
       >
-        <Icon name={icon} color="muted" />
+        {!isLargeText && <Icon name={icon} color="muted" />}
         <TextInput
           label={label}
           aria-label={label}
@@ -64,12 +69,7 @@ export default function TextField({ control, name, label, icon, secure = false, 
         )}
       </View>
       {errorMessage && (
-        <IconLabel
-          role="alert"
-          icon="alert-circle"
-          color="error"
-          label={t(errorMessage.key ?? errorMessage, errorMessage.params)}
-        />
+        <IconLabel role="alert" icon="alert-circle" color="error" label={errorText} />
       )}
     </View>
   );

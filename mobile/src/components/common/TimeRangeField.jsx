@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
+import { movePeriod } from '../../utils/clockPeriod';
 import { formatMinuteOfDay } from '../../utils/timeFormat';
 import Icon from './Icon';
 import PressableSurface from './PressableSurface';
@@ -36,13 +37,19 @@ function TimeButton({ label, minuteOfDay, expanded, invalid, onPress }) {
   );
 }
 
-/**
- * Start and end of a period in quarter hours. `value` is `{startMinute, endMinute}`, both wall-clock
- * minutes of the day from 0 to 1425; the caller decides whether an earlier end means the next day.
- */
+/** Edits a period of utils/clockPeriod in quarter hours. A changed start takes the end along. */
 export default function TimeRangeField({ value, onChange, invalid = false }) {
   const { t } = useTranslation();
   const [expandedKey, setExpandedKey] = useState(null);
+
+  function handleChange(minuteOfDay) {
+    onChange(
+      expandedKey === 'startMinute'
+        ? movePeriod(value, minuteOfDay)
+        : { ...value, endMinute: minuteOfDay },
+    );
+  }
+
   return (
     <View style={styles.field}>
       <View style={styles.buttons}>
@@ -58,10 +65,7 @@ export default function TimeRangeField({ value, onChange, invalid = false }) {
         ))}
       </View>
       {expandedKey && (
-        <QuarterHourPicker
-          minuteOfDay={value[expandedKey]}
-          onChange={minuteOfDay => onChange({ ...value, [expandedKey]: minuteOfDay })}
-        />
+        <QuarterHourPicker minuteOfDay={value[expandedKey]} onChange={handleChange} />
       )}
     </View>
   );

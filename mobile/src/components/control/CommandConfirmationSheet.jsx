@@ -5,12 +5,18 @@ import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import useSite from '../../hooks/useSite';
 import useTelemetry from '../../hooks/useTelemetry';
+import useUncoveredOutage from '../../hooks/useUncoveredOutage';
 import { describeRequestedPower } from '../../utils/commandText';
 import ConfirmationSheet from '../common/ConfirmationSheet';
 import RowGroup from '../common/RowGroup';
 import ValueRow from '../common/ValueRow';
 import UncoveredOutageWarning from '../outages/UncoveredOutageWarning';
 import CommandCostRow from '../schedule/CommandCostRow';
+
+function DischargeWarning({ request }) {
+  const coverage = useUncoveredOutage(request);
+  return coverage && <UncoveredOutageWarning coverage={coverage} />;
+}
 
 function CommandForecast({ request }) {
   const { t, formatDuration, formatPercent, formatTime } = useFormat();
@@ -41,9 +47,7 @@ function CommandForecast({ request }) {
         {estimate && <CommandCostRow request={request} estimate={estimate} />}
         <ValueRow label={t('control.confirm.returnsTo')} value={t(`common.modes.${priorMode}`)} />
       </RowGroup>
-      {request.type === 'discharge' && (
-        <UncoveredOutageWarning request={request} estimate={estimate} />
-      )}
+      {request.type === 'discharge' && <DischargeWarning request={request} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { getPowerDirection } from '@komora/domain/telemetry';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useCommands from '../../hooks/useCommands';
 import useFormat from '../../hooks/useFormat';
 import usePendingCallback from '../../hooks/usePendingCallback';
@@ -38,12 +37,7 @@ export default function CommandOutcomeBanner() {
   const [handleRetry, isRetrying] = usePendingCallback(retryCommand);
   const status = latestCommand?.status;
   const title = status && format.t(`control.outcome.${status}`);
-
-  useEffect(() => {
-    if (title) {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [title]);
+  useAnnouncement(title);
 
   if (!latestCommand) {
     return null;

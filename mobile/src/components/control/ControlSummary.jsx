@@ -15,7 +15,7 @@ export default function ControlSummary() {
   return (
     <RowGroup>
       <ValueRow label={t('common.mode')} value={t(`common.modes.${mode}`)} />
-      <ValueRow label={t('dashboard.power')} value={formatPower(powerKW)} />
+      <ValueRow label={t('common.power')} value={formatPower(powerKW)} />
       <ValueRow label={t('control.limits.title')} value={`${socMin}–${formatPercent(socMax)}`} />
     </RowGroup>
   );

@@ -57,7 +57,7 @@ export default function ManualControlCard() {
         />
       )}
       <Slider
-        label={t('control.manual.duration')}
+        label={t('common.durationLabel')}
         value={durationMin}
         valueText={duration}
         {...DURATION_RANGE_MIN}

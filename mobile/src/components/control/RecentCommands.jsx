@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { STATUS_APPEARANCE } from '../../config/appearance';
 import useCommandHistory from '../../hooks/useCommandHistory';
-import Banner from '../common/Banner';
+import FailureBanner from '../common/FailureBanner';
 import SectionHeader from '../common/SectionHeader';
 import SkeletonCard from '../common/SkeletonCard';
 import CommandList from './CommandList';
@@ -24,14 +23,7 @@ export default function RecentCommands() {
       />
       {data && <CommandList commands={data.items.slice(0, RECENT_COMMAND_COUNT)} userId={userId} />}
       {!data && !failure && <SkeletonCard rowCount={RECENT_COMMAND_COUNT} />}
-      {!data && failure && (
-        <Banner
-          {...STATUS_APPEARANCE[failure]}
-          title={t(`common.status.${failure}`)}
-          actionLabel={t('common.retry')}
-          onAction={refresh}
-        />
-      )}
+      {!data && failure && <FailureBanner failure={failure} onRetry={refresh} />}
     </>
   );
 }

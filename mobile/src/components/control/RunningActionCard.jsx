@@ -1,7 +1,6 @@
 import { getPowerDirection } from '@komora/domain/telemetry';
 import { MINUTE_MS } from '@komora/domain/time';
-import { StyleSheet } from 'react-native';
-import { ACTION_APPEARANCE } from '../../config/appearance';
+import { ACTION_APPEARANCE, ACTION_CHART_COLORS } from '../../config/appearance';
 import useCommands from '../../hooks/useCommands';
 import useFormat from '../../hooks/useFormat';
 import useSite from '../../hooks/useSite';
@@ -14,7 +13,6 @@ import IconLabel from '../common/IconLabel';
 import ListRow from '../common/ListRow';
 import ProgressBar from '../common/ProgressBar';
 
-const PROGRESS_COLORS = { charge: 'chartCharge', discharge: 'chartDischarge', idle: 'primary' };
 const SUSPENDED_APPEARANCE = { icon: 'pause-circle', tone: 'muted' };
 const POWER_TOLERANCE_KW = 0.2;
 
@@ -84,20 +82,19 @@ export default function RunningActionCard() {
   return (
     <Card>
       <ListRow
+        dense
         {...(suspendedReason ? SUSPENDED_APPEARANCE : ACTION_APPEARANCE[type])}
         title={describeActivity(format, telemetry)}
         subtitle={describeTiming(format, runningAction, remainingMs)}
         trailing={stopButton}
-        style={styles.row}
       />
       {endsAt && (
-        <ProgressBar fraction={1 - remainingMs / durationMs} color={PROGRESS_COLORS[type]} />
+        <ProgressBar
+          fraction={1 - remainingMs / durationMs}
+          color={suspendedReason ? 'chartNeutral' : ACTION_CHART_COLORS[type]}
+        />
       )}
       {deviation && <IconLabel icon="information-outline" label={deviation} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 0, paddingVertical: 0 },
-});

@@ -5,13 +5,13 @@ import {
   validateSocRanges,
 } from '@komora/domain/limits';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import useCommands from '../../hooks/useCommands';
 import useFormat from '../../hooks/useFormat';
 import useTelemetry from '../../hooks/useTelemetry';
 import { describeReason } from '../../utils/commandText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';
 import Slider from '../common/Slider';
 import Typography from '../common/Typography';
@@ -49,20 +49,18 @@ function SocLimitsForm({ savedLimits }) {
         />
       )}
       {isChanged && (
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label={t('control.limits.reset')}
             variant="tonal"
             onPress={() => setLimits(savedLimits)}
-            style={styles.button}
           />
           <Button
             label={t('control.limits.save')}
             disabled={!canSend || violation !== null}
             onPress={() => sendCommand({ type: 'setLimits', ...limits })}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       )}
     </>
   );
@@ -86,8 +84,3 @@ export default function SocLimitsCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  button: { flexGrow: 1, minWidth: '40%' },
-});

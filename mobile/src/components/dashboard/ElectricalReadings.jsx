@@ -11,16 +11,20 @@ export default function ElectricalReadings() {
   const { t, formatNumber, formatSignedNumber } = useFormat();
   const { telemetry } = useTelemetry(['powerKW', 'voltageV', 'currentA']);
   const readings = [
-    { name: 'power', value: formatSignedNumber(telemetry?.powerKW, 1), unit: 'kW' },
-    { name: 'voltage', value: formatNumber(telemetry?.voltageV, 1), unit: 'volt' },
-    { name: 'current', value: formatSignedNumber(telemetry?.currentA, 1), unit: 'ampere' },
+    { label: t('common.power'), value: formatSignedNumber(telemetry?.powerKW, 1), unit: 'kW' },
+    { label: t('dashboard.voltage'), value: formatNumber(telemetry?.voltageV, 1), unit: 'volt' },
+    {
+      label: t('dashboard.current'),
+      value: formatSignedNumber(telemetry?.currentA, 1),
+      unit: 'ampere',
+    },
   ];
   return (
     <View style={[styles.panel, { backgroundColor: colors.heroPanel }]}>
       <View style={styles.readings}>
-        {readings.map(({ name, value, unit }) => (
+        {readings.map(({ label, value, unit }) => (
           <View
-            key={name}
+            key={unit}
             accessible
             style={[styles.reading, { borderLeftColor: colors.heroTrack }]}
           >
@@ -32,7 +36,7 @@ export default function ElectricalReadings() {
               unitColor="mutedOnHero"
             />
             <Typography variant="chip" weight="regular" color="mutedOnHero">
-              {t(`dashboard.${name}`)}
+              {label}
             </Typography>
           </View>
         ))}

@@ -17,7 +17,8 @@ const RADIUS = 92;
 const STROKE_WIDTH = 15;
 const SWEEP_RADIANS = (240 * Math.PI) / 180;
 const ARC_LENGTH = RADIUS * SWEEP_RADIANS;
-const MARK_LABEL_MIN_Y = 9;
+// Marks this close to the top of the arc go inside it, clear of the header.
+const INNER_MARK_RANGE_PCT = { min: 35, max: 65 };
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -37,27 +38,29 @@ const ARC_PROPS = {
 
 function LimitMark({ socPct }) {
   const colors = useColors();
-  const inner = getArcPoint(socPct, RADIUS + 10);
-  const outer = getArcPoint(socPct, RADIUS + 13);
-  const label = getArcPoint(socPct, RADIUS + 25);
+  const isInside = socPct >= INNER_MARK_RANGE_PCT.min && socPct <= INNER_MARK_RANGE_PCT.max;
+  const [start, end, label] = (isInside ? [-11, -14, -25] : [11, 14, 19]).map(offset =>
+    getArcPoint(socPct, RADIUS + offset),
+  );
+  const outerAnchor = socPct < 50 ? 'end' : 'start';
   return (
     <>
       <Line
-        x1={inner.x}
-        y1={inner.y}
-        x2={outer.x}
-        y2={outer.y}
+        x1={start.x}
+        y1={start.y}
+        x2={end.x}
+        y2={end.y}
         stroke={colors.onHero}
         strokeWidth={2}
         strokeLinecap="round"
       />
       <SvgText
         x={label.x}
-        y={Math.max(MARK_LABEL_MIN_Y, label.y + 4)}
+        y={Math.min(label.y + 4, HEIGHT - 1)}
         fill={colors.mutedOnHero}
         fontFamily={FONT_FAMILIES.medium}
         fontSize={11}
-        textAnchor="middle"
+        textAnchor={isInside ? 'middle' : outerAnchor}
       >
         {socPct}
       </SvgText>

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { STATUS_APPEARANCE } from '../../config/appearance';
-import usePendingCallback from '../../hooks/usePendingCallback';
 import useSiteRefresh from '../../hooks/useSiteRefresh';
 import useTelemetry from '../../hooks/useTelemetry';
-import Banner from '../common/Banner';
 import CacheBanner from '../common/CacheBanner';
+import FailureBanner from '../common/FailureBanner';
 
 const STATUSES_WITH_ADVICE = ['unreachable', 'pinMismatch', 'siteOffline'];
 
@@ -12,30 +10,19 @@ const STATUSES_WITH_ADVICE = ['unreachable', 'pinMismatch', 'siteOffline'];
 export default function TelemetryBanner() {
   const { t } = useTranslation();
   const { liveStatus, isLive, cachedAt } = useTelemetry([]);
-  const [handleRetry, isRetrying] = usePendingCallback(useSiteRefresh());
+  const refreshSite = useSiteRefresh();
   const isFirstLoad = liveStatus === 'updating' && !cachedAt;
   if (isLive || isFirstLoad) {
     return null;
   }
-
-  const adviceKey = `common.statusAdvice.${liveStatus}`;
-  if (cachedAt) {
-    return (
-      <CacheBanner
-        status={liveStatus}
-        cachedAt={cachedAt}
-        message={STATUSES_WITH_ADVICE.includes(liveStatus) && t(adviceKey)}
-      />
-    );
+  if (!cachedAt) {
+    return <FailureBanner failure={liveStatus} onRetry={refreshSite} />;
   }
   return (
-    <Banner
-      {...STATUS_APPEARANCE[liveStatus]}
-      loading={isRetrying}
-      title={t(`common.status.${liveStatus}`)}
-      message={t(adviceKey)}
-      actionLabel={t('common.retry')}
-      onAction={handleRetry}
+    <CacheBanner
+      status={liveStatus}
+      cachedAt={cachedAt}
+      message={STATUSES_WITH_ADVICE.includes(liveStatus) && t(`common.statusAdvice.${liveStatus}`)}
     />
   );
 }

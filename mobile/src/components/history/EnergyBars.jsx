@@ -1,9 +1,7 @@
 import Svg, { G, Rect } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
-import useLanguage from '../../hooks/useLanguage';
 import { createLinearScale, listRoundTicks } from '../../utils/chartScale';
-import { formatAxisDate } from '../../utils/timeTicks';
 import ChartLabel from '../charts/ChartLabel';
 import ValueAxis from '../charts/ValueAxis';
 
@@ -20,8 +18,7 @@ const BARS = [
 /** Draws energy in and out for each of `dates`. A date that `days` lacks stays empty. */
 export default function EnergyBars({ dates, days, selectedDate, width }) {
   const colors = useColors();
-  const { formatNumber } = useFormat();
-  const { language } = useLanguage();
+  const { formatDayMonth, formatNumber } = useFormat();
   const { left, top, bottom, labelY, height } = ENERGY_CHART;
   const energiesKWh = days.flatMap(day => [day.chargedKWh, day.dischargedKWh]);
   const extent = { min: 0, max: Math.max(MIN_EXTENT_KWH, ...energiesKWh) };
@@ -58,7 +55,7 @@ export default function EnergyBars({ dates, days, selectedDate, width }) {
       ))}
       {labelledDates.map(date => (
         <ChartLabel key={date} x={getX(date, 0.5)} y={labelY}>
-          {formatAxisDate(date, language)}
+          {formatDayMonth(date)}
         </ChartLabel>
       ))}
     </Svg>

@@ -21,7 +21,7 @@ export default function HeroScreen({ hero, onRefresh, children }) {
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         scrollEventThrottle={50}
         refreshControl={<PullToRefresh onRefresh={onRefresh} progressViewOffset={insets.top} />}
-        contentContainerStyle={{ backgroundColor: colors.background }}
+        contentContainerStyle={{ backgroundColor: colors.background, flexGrow: 1 }}
       >
         <Hero>
           <View style={styles.hero}>{hero}</View>

@@ -32,6 +32,7 @@ export default function ScreenFrame({
       {scrollable ? (
         <ScrollView
           ref={scrollRef}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           contentContainerStyle={[styles.content, !footer && bottomPaddingStyle]}

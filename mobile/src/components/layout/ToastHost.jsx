@@ -12,7 +12,7 @@ function Toast({ message: { message, description, tone } }) {
   const insets = useSafeAreaInsets();
   return (
     <Pressable
-      accessible={false}
+      role="alert"
       onPress={() => hideMessage()}
       style={[
         styles.toast,

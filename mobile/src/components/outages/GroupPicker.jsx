@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterGroups } from '../../utils/outageText';
+import Card from '../common/Card';
+import ChoiceGrid from '../common/ChoiceGrid';
 import EmptyState from '../common/EmptyState';
 import SearchField from '../common/SearchField';
-import GroupGrid from './GroupGrid';
+import Typography from '../common/Typography';
 
-export default function GroupPicker({ groups, ...gridProps }) {
+export default function GroupPicker({ groups, selectedGroup, onSelect }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   if (groups.length === 0) {
@@ -28,7 +30,17 @@ export default function GroupPicker({ groups, ...gridProps }) {
         onChange={setQuery}
       />
       {matchingGroups.length > 0 ? (
-        <GroupGrid groups={matchingGroups} {...gridProps} />
+        <Card title={t('outages.picker.groupTitle')}>
+          <Typography variant="caption" color="muted">
+            {t('outages.picker.hint')}
+          </Typography>
+          <ChoiceGrid
+            label={t('outages.picker.groupTitle')}
+            options={matchingGroups.map(group => ({ value: group, label: group }))}
+            value={selectedGroup}
+            onChange={onSelect}
+          />
+        </Card>
       ) : (
         <EmptyState
           icon="magnify"

@@ -1,33 +1,24 @@
 import { listScheduleDates, validateMarkedWindow } from '@komora/domain/outageWindows';
-import { HOUR_MS, toInstantMs, toIsoString, toWallClock } from '@komora/domain/time';
+import { HOUR_MS, toWallClock } from '@komora/domain/time';
 import { useState } from 'react';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import useOutageSettings from '../../hooks/useOutageSettings';
 import useSite from '../../hooks/useSite';
+import { buildPeriod, toInstants } from '../../utils/clockPeriod';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
+import ConnectionNotice from '../common/ConnectionNotice';
 import IconLabel from '../common/IconLabel';
 import SegmentedControl from '../common/SegmentedControl';
 import TimeRangeField from '../common/TimeRangeField';
 
-const MINUTES_PER_DAY = 1440;
 const DEFAULT_DURATION_MIN = 180;
 
 function buildInitialDraft(nowMs, timezone) {
   const nextHour = toWallClock(nowMs + HOUR_MS, timezone);
-  const startMinute = nextHour.hour() * 60;
-  const endMinute = (startMinute + DEFAULT_DURATION_MIN) % MINUTES_PER_DAY;
-  return { date: nextHour.format('YYYY-MM-DD'), startMinute, endMinute };
-}
-
-/** An end before the start is on the next day. */
-function toWindow({ date, startMinute, endMinute }, timezone) {
-  const [start, end] = [
-    startMinute,
-    endMinute + (endMinute < startMinute ? MINUTES_PER_DAY : 0),
-  ].map(minute => toIsoString(toInstantMs(date, minute, timezone)));
-  return { start, end };
+  const period = buildPeriod(nextHour.hour() * 60, DEFAULT_DURATION_MIN);
+  return { date: nextHour.format('YYYY-MM-DD'), period };
 }
 
 export default function MarkOutageForm({ markedWindows, onSaved }) {
@@ -42,7 +33,7 @@ export default function MarkOutageForm({ markedWindows, onSaved }) {
   const [otherWindows] = useState(markedWindows);
 
   const [today, tomorrow] = listScheduleDates(nowMs, timezone);
-  const window = toWindow(draft, timezone);
+  const window = toInstants(draft.period, draft.date, timezone);
   const violation = validateMarkedWindow(window, { markedWindows: otherWindows, timezone, nowMs });
 
   async function handleSave() {
@@ -54,7 +45,7 @@ export default function MarkOutageForm({ markedWindows, onSaved }) {
   return (
     <>
       <SegmentedControl
-        label={t('outages.marking.day')}
+        label={t('common.day')}
         options={[
           { value: today, label: t('common.today') },
           { value: tomorrow, label: t('common.tomorrow') },
@@ -62,7 +53,11 @@ export default function MarkOutageForm({ markedWindows, onSaved }) {
         value={draft.date}
         onChange={date => setDraft({ ...draft, date })}
       />
-      <TimeRangeField value={draft} invalid={violation !== null} onChange={setDraft} />
+      <TimeRangeField
+        value={draft.period}
+        invalid={violation !== null}
+        onChange={period => setDraft({ ...draft, period })}
+      />
       {violation ? (
         <Banner tone="error" title={t(`outages.errors.${violation.code}`)} />
       ) : (
@@ -75,8 +70,9 @@ export default function MarkOutageForm({ markedWindows, onSaved }) {
         />
       )}
       {failure && <Banner tone="error" {...failure} />}
+      <ConnectionNotice />
       <Button
-        label={isConnected ? t('outages.marking.save') : t('common.connectToControl')}
+        label={t('outages.marking.save')}
         loading={isSaving}
         disabled={violation !== null || !isConnected}
         onPress={handleSave}

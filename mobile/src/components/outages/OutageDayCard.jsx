@@ -48,8 +48,7 @@ export default function OutageDayCard({ title, date, outages, findCoverage }) {
       }
     >
       <OutageTimeline
-        date={date}
-        timezone={timezone}
+        day={dayRange}
         windows={windows}
         nowMs={nowMs}
         trackColor={TONES[DAY_APPEARANCE[status].tone].background}
@@ -58,10 +57,10 @@ export default function OutageDayCard({ title, date, outages, findCoverage }) {
       <View style={[styles.rows, { borderTopColor: colors.divider }]}>
         {(listedWindows.length === 0 || status === 'emergency') && (
           <ListRow
+            dense
             {...DAY_APPEARANCE[status]}
             title={t(`outages.day.${status}.title`)}
             subtitle={t(`outages.day.${status}.message`)}
-            style={styles.statusRow}
           />
         )}
         {listedWindows.map(window => (
@@ -74,5 +73,4 @@ export default function OutageDayCard({ title, date, outages, findCoverage }) {
 
 const styles = StyleSheet.create({
   rows: { borderTopWidth: 1, gap: 12, paddingTop: 12 },
-  statusRow: { minHeight: 0, paddingVertical: 0 },
 });

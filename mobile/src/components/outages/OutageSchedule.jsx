@@ -8,9 +8,9 @@ import useSite from '../../hooks/useSite';
 import { localizeRegion } from '../../utils/outageText';
 import { joinParts } from '../../utils/text';
 import NotificationPermissionBanner from '../alerts/NotificationPermissionBanner';
+import Footnote from '../common/Footnote';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
-import Typography from '../common/Typography';
 import MarkOutageButton from './MarkOutageButton';
 import OutageDayCard from './OutageDayCard';
 import OutageNotices from './OutageNotices';
@@ -25,6 +25,7 @@ export default function OutageSchedule({ outages }) {
   const { canEdit } = useOutageSettings();
   const { findCoverage, isLearning } = useOutageCoverage();
   const { region, group, markedWindows } = outages;
+  const hasCoverage = outages.windows.some(findCoverage);
   const dayProps = { outages, findCoverage };
 
   return (
@@ -44,12 +45,11 @@ export default function OutageSchedule({ outages }) {
       {canEdit && !region.sourceConnected && <MarkOutageButton markedWindows={markedWindows} />}
       <OutageDayCard title={t('common.today')} date={today} {...dayProps} />
       <OutageDayCard title={t('common.tomorrow')} date={tomorrow} {...dayProps} />
+      {hasCoverage && <Footnote>{t('outages.footnote.estimate')}</Footnote>}
+      {isLearning && <Footnote>{t('outages.footnote.learning')}</Footnote>}
       <ReminderCard />
       <NotificationPermissionBanner />
       <PrechargeToggle />
-      <Typography variant="caption" color="muted" align="center">
-        {t(isLearning ? 'outages.footnote.learning' : 'outages.footnote.estimate')}
-      </Typography>
     </>
   );
 }

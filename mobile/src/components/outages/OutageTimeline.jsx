@@ -1,21 +1,19 @@
-import { getDayRange, toInstantMs, toRange } from '@komora/domain/time';
+import { toRange } from '@komora/domain/time';
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import { clampValue } from '../../utils/numbers';
-import { padTwoDigits } from '../../utils/timeFormat';
-import Typography from '../common/Typography';
+import HourAxis from '../charts/HourAxis';
 
 const TRACK_HEIGHT = 30;
 const MARKER_OVERHANG = 4;
-const MARKER_WIDTH = 3;
+const MARKER_WIDTH = 5;
 const HEIGHT = TRACK_HEIGHT + 2 * MARKER_OVERHANG;
 const TRACK_FRAME = { y: MARKER_OVERHANG, height: TRACK_HEIGHT };
 const HATCH_SPACING = 8;
-const TICK_HOURS = [0, 6, 12, 18, 24];
-const TICK_WIDTH = 18;
+const AXIS = { y: HEIGHT + 11, height: 18, inset: 8 };
 
 function buildHatchPath(width) {
   const lineCount = Math.ceil((width + HEIGHT) / HATCH_SPACING);
@@ -25,12 +23,11 @@ function buildHatchPath(width) {
   ).join('');
 }
 
-/** One day as a bar: solid for planned windows, hatched for possible ones. `label` describes it. */
-export default function OutageTimeline({ date, timezone, windows, nowMs, trackColor, label }) {
+/** The range `day` as a bar: solid for planned windows, hatched for possible ones. `label` describes it. */
+export default function OutageTimeline({ day, windows, nowMs, trackColor, label }) {
   const colors = useColors();
   const clipId = useId().replace(/\W/g, '');
   const [width, handleLayout] = useLayoutWidth();
-  const day = getDayRange(date, timezone);
   const toX = instantMs =>
     width * clampValue((instantMs - day.startMs) / (day.endMs - day.startMs), 0, 1);
 
@@ -45,7 +42,7 @@ export default function OutageTimeline({ date, timezone, windows, nowMs, trackCo
           x={toX(startMs)}
           width={toX(endMs) - toX(startMs)}
           rx={Math.min(7, (toX(endMs) - toX(startMs)) / 3)}
-          fill={endMs <= nowMs ? colors.outline : colors.chartOutage}
+          fill={colors.chartOutage}
         />
       ));
   }
@@ -53,7 +50,7 @@ export default function OutageTimeline({ date, timezone, windows, nowMs, trackCo
   const possibleWindows = renderWindows('possible');
   return (
     <View accessible role="img" aria-label={label} onLayout={handleLayout}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={HEIGHT + AXIS.height}>
         <Rect {...TRACK_FRAME} width={width} rx={9} fill={colors[trackColor]} />
         {possibleWindows.length > 0 && (
           <G>
@@ -76,32 +73,16 @@ export default function OutageTimeline({ date, timezone, windows, nowMs, trackCo
             height={HEIGHT}
             rx={MARKER_WIDTH / 2}
             fill={colors.accent}
+            stroke={colors.card}
+            strokeWidth={1.5}
           />
         )}
+        <HourAxis
+          range={day}
+          scaleX={instantMs => clampValue(toX(instantMs), AXIS.inset, width - AXIS.inset)}
+          y={AXIS.y}
+        />
       </Svg>
-      <View style={styles.ticks}>
-        {width > 0 &&
-          TICK_HOURS.map(hour => {
-            const centerX = toX(toInstantMs(date, hour * 60, timezone));
-            const left = clampValue(centerX - TICK_WIDTH / 2, 0, width - TICK_WIDTH);
-            return (
-              <Typography
-                key={hour}
-                variant="tabLabel"
-                color="muted"
-                align="center"
-                style={[styles.tick, { left }]}
-              >
-                {padTwoDigits(hour)}
-              </Typography>
-            );
-          })}
-      </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  ticks: { height: 14, marginTop: 4 },
-  tick: { position: 'absolute', width: TICK_WIDTH },
-});

@@ -1,5 +1,4 @@
 import { getLocalDate, toRange } from '@komora/domain/time';
-import { StyleSheet } from 'react-native';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import useOutageSettings from '../../hooks/useOutageSettings';
@@ -38,6 +37,7 @@ export default function OutageWindowRow({ window, coverage }) {
 
   return (
     <ListRow
+      dense
       icon={WINDOW_ICONS[kind]}
       tone={Date.parse(start) <= nowMs ? 'warning' : 'primary'}
       title={range}
@@ -64,11 +64,6 @@ export default function OutageWindowRow({ window, coverage }) {
           />
         )
       }
-      style={styles.row}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 0, paddingVertical: 0 },
-});

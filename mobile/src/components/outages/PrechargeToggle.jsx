@@ -44,6 +44,7 @@ export default function PrechargeToggle() {
       ) : (
         <ListRow
           {...rowProps}
+          minTextWidth={132}
           trailing={
             <StatusChip
               tone={chargeBeforeOutages ? 'success' : 'muted'}

@@ -1,7 +1,6 @@
 import { OUTAGE_LEAD_OPTIONS_MIN } from '@komora/domain/outageReminders';
 import { isPushEnabled } from '@komora/domain/preferences';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import useConnection from '../../hooks/useConnection';
 import useExactAlarms from '../../hooks/useExactAlarms';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
@@ -9,10 +8,7 @@ import usePreferences from '../../hooks/usePreferences';
 import useSite from '../../hooks/useSite';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
-import ChoiceChip from '../common/ChoiceChip';
-
-// The options wrap as two halves, so a narrow screen shows two even rows.
-const LEAD_OPTION_HALVES = [OUTAGE_LEAD_OPTIONS_MIN.slice(0, 3), OUTAGE_LEAD_OPTIONS_MIN.slice(3)];
+import ChoiceGrid from '../common/ChoiceGrid';
 
 export default function ReminderCard() {
   const { t } = useTranslation();
@@ -32,30 +28,21 @@ export default function ReminderCard() {
     savePrefs({ outage: true, mutedSiteIds: prefs.mutedSiteIds.filter(id => id !== site.id) });
   }
 
-  function renderOption(leadMin) {
-    return (
-      <ChoiceChip
-        key={leadMin}
-        inset
-        label={String(leadMin)}
-        aria-label={t('outages.reminders.option', { minutes: leadMin })}
-        selected={leadMin === prefs.outageLeadMin}
-        disabled={!isConnected}
-        onPress={() => savePrefs({ outageLeadMin: leadMin })}
-        style={styles.option}
-      />
-    );
-  }
+  const options = OUTAGE_LEAD_OPTIONS_MIN.map(minutes => ({
+    value: minutes,
+    label: String(minutes),
+    accessibleLabel: t('outages.reminders.option', { minutes }),
+  }));
 
   return (
     <Card title={t('outages.reminders.title')} caption={t('outages.reminders.caption')}>
-      <View role="radiogroup" aria-label={t('outages.reminders.title')} style={styles.options}>
-        {LEAD_OPTION_HALVES.map(options => (
-          <View key={options[0]} style={styles.half}>
-            {options.map(renderOption)}
-          </View>
-        ))}
-      </View>
+      <ChoiceGrid
+        label={t('outages.reminders.title')}
+        options={options}
+        value={prefs.outageLeadMin}
+        disabled={!isConnected}
+        onChange={outageLeadMin => savePrefs({ outageLeadMin })}
+      />
       {!isEnabled && (
         <Banner
           tone="primary"
@@ -77,9 +64,3 @@ export default function ReminderCard() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  half: { flexDirection: 'row', flexGrow: 1, gap: 6 },
-  option: { flexGrow: 1 },
-});

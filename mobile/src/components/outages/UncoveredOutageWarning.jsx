@@ -1,15 +1,9 @@
 import useFormat from '../../hooks/useFormat';
-import useUncoveredOutage from '../../hooks/useUncoveredOutage';
 import Banner from '../common/Banner';
 
-/** Warns if the manual command `request` would leave a planned outage uncovered. */
-export default function UncoveredOutageWarning({ request }) {
+/** Warns that an action would leave the planned outage of `coverage` uncovered. */
+export default function UncoveredOutageWarning({ coverage: { window, shortfallMs } }) {
   const { t, formatDay, formatDuration, formatTimeRange } = useFormat();
-  const coverage = useUncoveredOutage(request);
-  if (!coverage) {
-    return null;
-  }
-  const { window, shortfallMs } = coverage;
   return (
     <Banner
       icon="transmission-tower-off"

@@ -4,7 +4,6 @@ import { HOUR_MS } from '@komora/domain/time';
 import { useState } from 'react';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
-import { formatPrice } from '../../utils/slotText';
 import Card from '../common/Card';
 import ChartFigures from './ChartFigures';
 import PriceChart from './PriceChart';
@@ -58,10 +57,10 @@ export default function DayPriceCard({ range, prices, slots }) {
         selectedIndex={cursorMs && Math.floor((cursorMs - range.startMs) / HOUR_MS)}
         onSelect={setSelectedIndex}
         label={format.t('schedule.priceChart', {
-          min: formatPrice(format, Math.min(...pricesUahPerKWh)),
-          max: formatPrice(format, Math.max(...pricesUahPerKWh)),
+          min: format.formatPrice(Math.min(...pricesUahPerKWh)),
+          max: format.formatPrice(Math.max(...pricesUahPerKWh)),
         })}
-        valueText={`${label}: ${formatPrice(format, priceUahPerKWh)}`}
+        valueText={`${label}: ${format.formatPrice(priceUahPerKWh)}`}
       />
     </Card>
   );

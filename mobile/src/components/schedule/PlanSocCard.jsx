@@ -6,11 +6,11 @@ import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import { createLinearScale } from '../../utils/chartScale';
+import HourAxis from '../charts/HourAxis';
 import ScrubArea from '../charts/ScrubArea';
 import ValueAxis from '../charts/ValueAxis';
 import Card from '../common/Card';
 import ChartFigures from './ChartFigures';
-import HourAxis from './HourAxis';
 import OutageBands from './OutageBands';
 
 const HEIGHT = 164;

@@ -3,15 +3,15 @@ import { getSlotEnergyKWh } from '@komora/domain/saving';
 import { getOverlapMs, HOUR_MS, toRange } from '@komora/domain/time';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { ACTION_APPEARANCE } from '../../config/appearance';
+import { ACTION_APPEARANCE, ACTION_CHART_COLORS } from '../../config/appearance';
 import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import { createLinearScale, listRoundTicks } from '../../utils/chartScale';
+import HourAxis from '../charts/HourAxis';
 import ScrubArea from '../charts/ScrubArea';
 import ValueAxis from '../charts/ValueAxis';
 import ChartSpan from './ChartSpan';
-import HourAxis from './HourAxis';
 import OutageBands from './OutageBands';
 
 const HEIGHT = 164;
@@ -19,7 +19,6 @@ const PLOT = { left: 22, rightInset: 7, bandTop: 20, top: 42, bottom: 142 };
 const BAR_GAP = 2;
 // Keeps the axis labels whole numbers on a day of very low prices.
 const MIN_SCALE_UAH_PER_KWH = 4;
-const ACTION_COLORS = { charge: 'chartCharge', discharge: 'chartDischarge' };
 
 function movesEnergy(slot) {
   return getSlotEnergyKWh(slot) > 0;
@@ -40,7 +39,7 @@ function PriceBar({ price, slots, scaleX, scaleY, isSelected }) {
       width={scaleX(range.endMs) - scaleX(range.startMs) - BAR_GAP}
       height={height}
       rx={3}
-      fill={colors[ACTION_COLORS[mainSlot?.action] ?? 'chartNeutral']}
+      fill={colors[ACTION_CHART_COLORS[mainSlot?.action] ?? 'chartNeutral']}
       stroke={colors.text}
       strokeWidth={isSelected ? 1.5 : 0}
     />
@@ -99,7 +98,7 @@ function PricePlot({ width, range, prices, slots, cursorMs, selectedStartMs }) {
           scaleX={scaleX}
           icon={ACTION_APPEARANCE[slot.action].icon}
           iconColor="card"
-          background={movesEnergy(slot) ? ACTION_COLORS[slot.action] : 'outline'}
+          background={movesEnergy(slot) ? ACTION_CHART_COLORS[slot.action] : 'outline'}
           style={styles.slot}
         />
       ))}

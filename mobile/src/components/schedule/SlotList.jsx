@@ -17,6 +17,7 @@ export default function SlotList({ slots }) {
       {slots.map(slot => (
         <ListRow
           key={slot.id}
+          minTextWidth={132}
           {...ACTION_APPEARANCE[slot.action]}
           title={format.formatTimeRange(slot.start, slot.end)}
           subtitle={summarizeSlot(format, slot, site)}

@@ -4,11 +4,11 @@ import useFormat from '../../hooks/useFormat';
 import useScheduleAccess from '../../hooks/useScheduleAccess';
 import useSite from '../../hooks/useSite';
 import useSlotForm from '../../hooks/useSlotForm';
-import { keepDuration } from '../../utils/slotForm';
 import { describeSlotPower, describeSlotViolation } from '../../utils/slotText';
 import ActionSelector from '../common/ActionSelector';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
+import ConnectionNotice from '../common/ConnectionNotice';
 import PowerSlider from '../common/PowerSlider';
 import Sheet from '../common/Sheet';
 import TimeRangeField from '../common/TimeRangeField';
@@ -40,7 +40,7 @@ function SlotForm({ slot, date, onSaved }) {
           <TimeRangeField
             value={field.value}
             invalid={Boolean(violation)}
-            onChange={period => field.onChange(keepDuration(field.value, period))}
+            onChange={field.onChange}
           />
         )}
       />
@@ -65,9 +65,7 @@ function SlotForm({ slot, date, onSaved }) {
           {format.t('schedule.sheet.overridesPlan')}
         </Typography>
       )}
-      {!isConnected && (
-        <Banner icon="cloud-off-outline" title={format.t('common.connectToControl')} />
-      )}
+      <ConnectionNotice />
       <Button
         label={format.t('schedule.sheet.save')}
         loading={isSaving}

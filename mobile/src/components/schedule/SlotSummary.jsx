@@ -7,16 +7,11 @@ import { ACTION_APPEARANCE } from '../../config/appearance';
 import useFormat from '../../hooks/useFormat';
 import usePrices from '../../hooks/usePrices';
 import useSite from '../../hooks/useSite';
-import { MISSING_VALUE } from '../../utils/numberFormat';
-import {
-  describePlanReason,
-  describeSlotPower,
-  describeSlotResult,
-  formatPrice,
-} from '../../utils/slotText';
+import { describePlanReason, describeSlotPower, describeSlotResult } from '../../utils/slotText';
 import { joinParts } from '../../utils/text';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
+import Footnote from '../common/Footnote';
 import IconTile from '../common/IconTile';
 import RowGroup from '../common/RowGroup';
 import Typography from '../common/Typography';
@@ -25,8 +20,7 @@ import SlotOutageWarning from './SlotOutageWarning';
 import SlotStatusChip, { SLOT_STATUS_APPEARANCE } from './SlotStatusChip';
 
 function EnergyRows({ slot }) {
-  const format = useFormat();
-  const { t, formatEnergy, formatMoney } = format;
+  const { t, formatEnergy, formatMoney, formatPrice } = useFormat();
   const { prices } = usePrices();
   const meanPrice = calculateMeanPrice(prices, toRange(slot));
   const energyKWh = isSlotActive(slot) ? getSlotEnergyKWh(slot) : slot.energyKWh;
@@ -39,10 +33,7 @@ function EnergyRows({ slot }) {
         )}
         value={formatEnergy(energyKWh)}
       />
-      <ValueRow
-        label={t('schedule.averagePrice')}
-        value={meanPrice === null ? MISSING_VALUE : formatPrice(format, meanPrice)}
-      />
+      <ValueRow label={t('schedule.averagePrice')} value={formatPrice(meanPrice)} />
       <ValueRow
         label={t(`schedule.money.${slot.action}`)}
         value={formatMoney(savingUah && Math.abs(savingUah))}
@@ -78,19 +69,15 @@ export default function SlotSummary({ slot }) {
       {result && <Banner {...SLOT_STATUS_APPEARANCE[slot.status]} title={result} />}
       {slot.status === 'planned' && <SlotOutageWarning slot={slot} />}
       <RowGroup>
-        {power && <ValueRow label={t('control.manual.power')} value={power} />}
-        <ValueRow label={t('schedule.detail.duration')} value={formatDuration(endMs - startMs)} />
+        {power && <ValueRow label={t('common.power')} value={power} />}
+        <ValueRow label={t('common.durationLabel')} value={formatDuration(endMs - startMs)} />
         <ValueRow
           label={t('schedule.detail.origin')}
           value={t(`schedule.origins.${slot.origin}`)}
         />
       </RowGroup>
       {slot.action !== 'idle' && <EnergyRows slot={slot} />}
-      {followsLoad && isSlotActive(slot) && (
-        <Typography variant="caption" color="muted" align="center">
-          {t('schedule.detail.followsLoad')}
-        </Typography>
-      )}
+      {followsLoad && isSlotActive(slot) && <Footnote>{t('schedule.detail.followsLoad')}</Footnote>}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@komora/domain/time';
-import { STATUS_APPEARANCE } from '../../config/appearance';
 import useConnection from '../../hooks/useConnection';
 import useFormat from '../../hooks/useFormat';
 import { getRequestFailure } from '../../utils/requestFailure';
 import Banner from '../common/Banner';
+import FailureBanner from '../common/FailureBanner';
 
 /** Explains that the phone is offline, or else the serialised `error`, if there is one. */
 export default function RequestErrorBanner({ error }) {
@@ -26,11 +26,6 @@ export default function RequestErrorBanner({ error }) {
     return null;
   }
   const failure = isOffline ? 'offline' : getRequestFailure(error);
-  return (
-    <Banner
-      {...STATUS_APPEARANCE[failure]}
-      title={t(failure === 'failed' ? 'access.requestFailed' : `common.status.${failure}`)}
-      message={t(`common.statusAdvice.${failure}`)}
-    />
-  );
+  const title = t(failure === 'failed' ? 'access.requestFailed' : `common.status.${failure}`);
+  return <FailureBanner failure={failure} title={title} />;
 }

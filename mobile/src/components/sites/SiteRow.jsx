@@ -36,7 +36,7 @@ export default function SiteRow({ site, summary, isCurrent, selected, onPress })
           iconSize={14}
           color="error"
           weight="semibold"
-          label={t('sites.openAlarms', { count: summary.openAlarmCount })}
+          label={t('alerts.count', { count: summary.openAlarmCount })}
         />
       )}
     </View>

@@ -55,7 +55,6 @@ export default function OperatingRangeBar({ tempC, thresholds, isLive }) {
                 height={BAR_HEIGHT}
                 rx={BAR_HEIGHT / 2}
                 fill={colors[isColored ? TEMPERATURE_APPEARANCE[status].color : 'divider']}
-                fillOpacity={isColored ? TEMPERATURE_APPEARANCE[status].opacity : 1}
               />
               {start > 0 && (
                 <ChartLabel x={start * width} y={LABEL_Y}>

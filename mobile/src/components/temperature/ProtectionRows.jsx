@@ -1,8 +1,8 @@
 import { validateActionTemperature } from '@komora/domain/temperature';
-import { StyleSheet } from 'react-native';
 import { ACTION_APPEARANCE } from '../../config/appearance';
 import useFormat from '../../hooks/useFormat';
 import { formatLevel } from '../../utils/temperatureText';
+import Footnote from '../common/Footnote';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionHeader from '../common/SectionHeader';
@@ -52,13 +52,7 @@ export default function ProtectionRows(props) {
           />
         )}
       </RowGroup>
-      <Typography variant="caption" color="muted" style={styles.note}>
-        {t('temperature.protection.note')}
-      </Typography>
+      <Footnote>{t('temperature.protection.note')}</Footnote>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: 4 },
-});

@@ -5,6 +5,7 @@ import { TONES } from '../../config/palette';
 import { getTemperatureAppearance } from '../../config/temperatureAppearance';
 import useFormat from '../../hooks/useFormat';
 import useHistory from '../../hooks/useHistory';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import useTemperature from '../../hooks/useTemperature';
 import Sparkline from '../charts/Sparkline';
@@ -42,6 +43,7 @@ const MemoizedDaySparkline = memo(DaySparkline);
 export default function TemperatureCard() {
   const { t, formatNumber } = useFormat();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const temperature = useTemperature();
   const { icon, tone } = getTemperatureAppearance(temperature);
 
@@ -51,7 +53,7 @@ export default function TemperatureCard() {
       onPress={() => navigation.navigate('Temperature')}
       style={styles.card}
     >
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Typography variant="caption" color="muted">
           {t('temperature.battery')}
@@ -74,8 +76,8 @@ export default function TemperatureCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: 0, paddingVertical: 12 },
-  text: { flexShrink: 1, marginLeft: 12 },
+  card: { alignItems: 'center', flexDirection: 'row', paddingVertical: 12 },
+  text: { flexShrink: 1 },
   reading: { alignItems: 'center', columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
-  sparkline: { alignItems: 'flex-end', flex: 1, marginLeft: 6 },
+  sparkline: { alignItems: 'flex-end', flex: 1 },
 });

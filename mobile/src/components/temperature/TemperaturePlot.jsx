@@ -5,18 +5,18 @@ import { TEMPERATURE_APPEARANCE } from '../../config/temperatureAppearance';
 import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
 import useSite from '../../hooks/useSite';
-import { splitAtGaps } from '../../utils/chartPath';
 import { summarizeSeries, TEMPERATURE_FIELDS } from '../../utils/historySeries';
 import { listTemperatureTicks } from '../../utils/temperatureScale';
 import { formatAxisLevel } from '../../utils/temperatureText';
 import SeriesPlot from '../charts/SeriesPlot';
 import ValueAxis from '../charts/ValueAxis';
 
-const DENSE_LINE_WIDTH = 1.25;
+// Separates the two cold zones, which share a tone.
+const COOL_ZONE_OPACITY = 0.45;
 
 function ZoneArea({ zone, layout: { left, right, extent, scaleY } }) {
   const colors = useColors();
-  const { tone, opacity } = TEMPERATURE_APPEARANCE[zone.status];
+  const { tone } = TEMPERATURE_APPEARANCE[zone.status];
   const top = scaleY(Math.min(zone.maxC, extent.max));
   const bottom = scaleY(Math.max(zone.minC, extent.min));
   return (
@@ -26,7 +26,7 @@ function ZoneArea({ zone, layout: { left, right, extent, scaleY } }) {
       width={right - left}
       height={bottom - top}
       fill={colors[TONES[tone].background]}
-      fillOpacity={opacity}
+      fillOpacity={zone.status === 'cool' ? COOL_ZONE_OPACITY : 1}
     />
   );
 }
@@ -57,7 +57,7 @@ export default function TemperaturePlot({ history, layout }) {
   const format = useFormat();
   const { temperatureThresholds: thresholds } = useSite();
   const { left, right, extent, scaleX, scaleY } = layout;
-  const runs = splitAtGaps(history, TEMPERATURE_FIELDS.mean);
+  const measuredPoints = history.points.filter(point => point.tempC !== null);
   const zones = listTemperatureZones(thresholds).filter(
     zone => zone.status !== 'normal' && zone.maxC > extent.min && zone.minC < extent.max,
   );
@@ -72,13 +72,8 @@ export default function TemperaturePlot({ history, layout }) {
         <ZoneArea key={zone.status} zone={zone} layout={layout} />
       ))}
       <ValueAxis ticks={ticks} left={left} right={right} />
-      <SeriesPlot
-        runs={runs}
-        fields={TEMPERATURE_FIELDS}
-        layout={layout}
-        lineWidth={history.range === '30d' ? DENSE_LINE_WIDTH : undefined}
-      />
-      {listMarkers(runs.flat(), thresholds).map(({ point, tempC, status }, index) => (
+      <SeriesPlot history={history} fields={TEMPERATURE_FIELDS} layout={layout} />
+      {listMarkers(measuredPoints, thresholds).map(({ point, tempC, status }, index) => (
         <Circle
           key={index}
           cx={scaleX(point.middleMs)}

@@ -4,9 +4,11 @@ import StackScreen from '../../components/layout/StackScreen';
 import DeletionRequestForm from '../../components/security/DeletionRequestForm';
 import ScheduledDeletion from '../../components/security/ScheduledDeletion';
 import useAccount from '../../hooks/useAccount';
+import useScreenExit from '../../hooks/useScreenExit';
 import { showToast } from '../../utils/toast';
 
-export default function AccountDeletionScreen({ navigation }) {
+export default function AccountDeletionScreen() {
+  const { goBack } = useScreenExit();
   const { t } = useTranslation();
   const { account, requestDeletion, cancelDeletion } = useAccount();
   const scheduledFor = account.data?.deletionScheduledFor;
@@ -15,9 +17,7 @@ export default function AccountDeletionScreen({ navigation }) {
     const error = await cancelDeletion();
     if (!error) {
       showToast({ tone: 'success', title: t('access.deletion.cancelled') });
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBack();
     }
     return error;
   }

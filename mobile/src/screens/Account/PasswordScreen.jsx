@@ -8,10 +8,12 @@ import PasswordField from '../../components/security/PasswordField';
 import RequestErrorBanner from '../../components/security/RequestErrorBanner';
 import useAccount from '../../hooks/useAccount';
 import usePasswordForm from '../../hooks/usePasswordForm';
+import useScreenExit from '../../hooks/useScreenExit';
 import { passwordChangeSchema } from '../../utils/accountSchemas';
 import { showToast } from '../../utils/toast';
 
-export default function PasswordScreen({ navigation }) {
+export default function PasswordScreen() {
+  const { goBack } = useScreenExit();
   const { t } = useTranslation();
   const { changePassword } = useAccount();
   const newInputRef = useRef(null);
@@ -30,9 +32,7 @@ export default function PasswordScreen({ navigation }) {
         title: t('access.password.changed'),
         message: t('access.password.othersSignedOut'),
       });
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      goBack();
     }
     return error;
   }

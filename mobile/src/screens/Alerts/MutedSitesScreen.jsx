@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
-import EmptyState from '../../components/common/EmptyState';
+import ConnectionNotice from '../../components/common/ConnectionNotice';
 import RowGroup from '../../components/common/RowGroup';
 import SearchField from '../../components/common/SearchField';
 import ToggleRow from '../../components/common/ToggleRow';
-import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
+import NoMatchingSites from '../../components/sites/NoMatchingSites';
 import useConnection from '../../hooks/useConnection';
 import usePreferences from '../../hooks/usePreferences';
 import useSiteSearch from '../../hooks/useSiteSearch';
@@ -37,17 +37,18 @@ export default function MutedSitesScreen() {
 
   return (
     <StackScreen title={t('alerts.settings.sites')}>
-      {!isConnected && <Banner icon="cloud-off-outline" title={t('common.connectToControl')} />}
-      <Typography color="muted">{t('alerts.settings.muteNote')}</Typography>
+      <ConnectionNotice />
+      <Banner
+        tone="primary"
+        icon="bell-off"
+        title={t('alerts.settings.muteNote.title')}
+        message={t('alerts.settings.muteNote.message')}
+      />
       {isSearchable && <SearchField label={t('sites.search')} value={query} onChange={setQuery} />}
       {matchingSites.length > 0 ? (
         <RowGroup>{matchingSites.map(renderSite)}</RowGroup>
       ) : (
-        <EmptyState
-          icon="magnify"
-          title={t('sites.noMatch.title')}
-          message={t('sites.noMatch.message')}
-        />
+        <NoMatchingSites />
       )}
     </StackScreen>
   );

@@ -15,10 +15,14 @@ import TabScreen from '../../components/layout/TabScreen';
 import { STATUS_APPEARANCE } from '../../config/appearance';
 import useCommands from '../../hooks/useCommands';
 import useFormat from '../../hooks/useFormat';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import useSite from '../../hooks/useSite';
 import useSiteRefresh from '../../hooks/useSiteRefresh';
 import useTelemetry from '../../hooks/useTelemetry';
 import { joinParts } from '../../utils/text';
+
+// On a narrower screen only "Online" fits beside the title; a banner names every other status.
+const LONG_STATUS_MIN_WIDTH = 390;
 
 function describeBattery({ t, formatPercent, formatTimestamp }, { telemetry, isLive }) {
   const soc = formatPercent(telemetry.socPct);
@@ -57,6 +61,7 @@ export default function ControlScreen() {
   const site = useSite();
   const refreshSite = useSiteRefresh();
   const { telemetry, liveStatus, isLive } = useTelemetry();
+  const isNarrow = useIsLargeText(LONG_STATUS_MIN_WIDTH);
   const hasSample = Boolean(telemetry?.ts);
   const isLoading = !hasSample && liveStatus === 'updating';
 
@@ -74,10 +79,12 @@ export default function ControlScreen() {
       title={format.t('common.tabs.control')}
       subtitle={joinParts(site.name, hasSample && describeBattery(format, { telemetry, isLive }))}
       trailing={
-        <StatusChip
-          {...STATUS_APPEARANCE[liveStatus]}
-          label={format.t(`common.status.${liveStatus}`)}
-        />
+        (isLive || !isNarrow) && (
+          <StatusChip
+            {...STATUS_APPEARANCE[liveStatus]}
+            label={format.t(`common.status.${liveStatus}`)}
+          />
+        )
       }
       notice={<CommandOutcomeBanner />}
       scrollRef={scrollRef}

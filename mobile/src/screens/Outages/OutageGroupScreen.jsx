@@ -8,10 +8,12 @@ import GroupPicker from '../../components/outages/GroupPicker';
 import useNotificationPermission from '../../hooks/useNotificationPermission';
 import useOutageSettings from '../../hooks/useOutageSettings';
 import useRegions from '../../hooks/useRegions';
+import useScreenExit from '../../hooks/useScreenExit';
 import useSite from '../../hooks/useSite';
 import { localizeRegion } from '../../utils/outageText';
 
-export default function OutageGroupScreen({ navigation, route }) {
+export default function OutageGroupScreen({ route }) {
+  const { popToTop } = useScreenExit();
   const { regionId } = route.params;
   const { t, i18n } = useTranslation();
   const site = useSite();
@@ -28,7 +30,7 @@ export default function OutageGroupScreen({ navigation, route }) {
 
   async function handleSave() {
     if (await saveSettings({ regionId, outageGroup: group })) {
-      navigation.popToTop();
+      popToTop();
       requestPermission();
     }
   }

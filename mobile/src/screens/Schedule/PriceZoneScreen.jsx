@@ -1,12 +1,13 @@
 import { PRICE_ZONES } from '@komora/domain/tariffs';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../components/common/Banner';
+import ConnectionNotice from '../../components/common/ConnectionNotice';
+import Footnote from '../../components/common/Footnote';
 import RadioRow from '../../components/common/RadioRow';
 import RowGroup from '../../components/common/RowGroup';
-import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
 import useConnection from '../../hooks/useConnection';
 import useScheduleChanges from '../../hooks/useScheduleChanges';
+import useScreenExit from '../../hooks/useScreenExit';
 import useSite from '../../hooks/useSite';
 
 const ZONE_ICONS = {
@@ -16,7 +17,8 @@ const ZONE_ICONS = {
   threeZone: 'chart-timeline',
 };
 
-export default function PriceZoneScreen({ navigation }) {
+export default function PriceZoneScreen() {
+  const { goBack } = useScreenExit();
   const { t } = useTranslation();
   const site = useSite();
   const { isConnected } = useConnection();
@@ -24,14 +26,13 @@ export default function PriceZoneScreen({ navigation }) {
 
   async function selectZone(priceZone) {
     if (await saveSettings({ priceZone })) {
-      navigation.goBack();
+      goBack();
     }
   }
 
   return (
     <StackScreen title={t('schedule.tariff.title')}>
-      {!isConnected && <Banner icon="cloud-off-outline" title={t('common.connectToControl')} />}
-      <Typography color="muted">{t('schedule.tariff.hint')}</Typography>
+      <ConnectionNotice />
       <RowGroup role="radiogroup" aria-label={t('schedule.tariff.title')}>
         {PRICE_ZONES.map(zone => (
           <RadioRow
@@ -45,6 +46,7 @@ export default function PriceZoneScreen({ navigation }) {
           />
         ))}
       </RowGroup>
+      <Footnote>{t('schedule.tariff.hint')}</Footnote>
     </StackScreen>
   );
 }

@@ -79,7 +79,7 @@ export default function ScheduleScreen() {
       onRefresh={() => Promise.all(resources.map(resource => resource.refresh()))}
     >
       <SegmentedControl
-        label={t('schedule.day')}
+        label={t('common.day')}
         options={DAY_NAMES.map(value => ({ value, label: t(`common.${value}`) }))}
         value={dayName}
         onChange={setDayName}

@@ -1,8 +1,8 @@
 import { validateSlotEditable } from '@komora/domain/slots';
 import { getLocalDate } from '@komora/domain/time';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
+import ButtonRow from '../../components/common/ButtonRow';
 import ConfirmationSheet from '../../components/common/ConfirmationSheet';
 import EmptyState from '../../components/common/EmptyState';
 import ResourceView from '../../components/common/ResourceView';
@@ -14,6 +14,7 @@ import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import useScheduleAccess from '../../hooks/useScheduleAccess';
 import useScheduleChanges from '../../hooks/useScheduleChanges';
+import useScreenExit from '../../hooks/useScreenExit';
 import useSite from '../../hooks/useSite';
 import useSlots from '../../hooks/useSlots';
 
@@ -32,22 +33,20 @@ function SlotActions({ slot, isDeleting, onDelete }) {
 
   return (
     <>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="dangerTonal"
           label={t('schedule.detail.delete')}
           loading={isDeleting}
           disabled={!canEditSlots}
           onPress={() => setOpenSheet('delete')}
-          style={styles.button}
         />
         <Button
           label={t('schedule.detail.edit')}
           disabled={!canEditSlots}
           onPress={() => setOpenSheet('edit')}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
       <SlotSheet
         visible={openSheet === 'edit'}
         slot={slot}
@@ -69,7 +68,8 @@ function SlotActions({ slot, isDeleting, onDelete }) {
   );
 }
 
-export default function SlotDetailScreen({ navigation, route }) {
+export default function SlotDetailScreen({ route }) {
+  const { goBack } = useScreenExit();
   const { t } = useFormat();
   const nowMs = useNow();
   const slotsResource = useSlots();
@@ -83,7 +83,7 @@ export default function SlotDetailScreen({ navigation, route }) {
   async function deleteSlot() {
     setDeletedSlot(slot);
     if (await removeSlot(slot.id)) {
-      navigation.goBack();
+      goBack();
     } else {
       setDeletedSlot(null);
     }
@@ -115,8 +115,3 @@ export default function SlotDetailScreen({ navigation, route }) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
-});

@@ -1,10 +1,10 @@
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
+import Footnote from '../../components/common/Footnote';
 import ResourceView from '../../components/common/ResourceView';
 import RowGroup from '../../components/common/RowGroup';
 import SkeletonCard from '../../components/common/SkeletonCard';
-import Typography from '../../components/common/Typography';
 import StackScreen from '../../components/layout/StackScreen';
 import AutoAcceptRow from '../../components/schedule/AutoAcceptRow';
 import MessageCard from '../../components/schedule/MessageCard';
@@ -14,6 +14,7 @@ import ScheduleNotice from '../../components/schedule/ScheduleNotice';
 import useFormat from '../../hooks/useFormat';
 import useScheduleAccess from '../../hooks/useScheduleAccess';
 import useScheduleChanges from '../../hooks/useScheduleChanges';
+import useScreenExit from '../../hooks/useScreenExit';
 import useSuggestion from '../../hooks/useSuggestion';
 import { showToast } from '../../utils/toast';
 
@@ -60,9 +61,7 @@ function PlanDetails({ plan }) {
           message={t('schedule.plan.noSlots.message')}
         />
       )}
-      <Typography variant="caption" color="muted" align="center">
-        {t('schedule.plan.explanation')}
-      </Typography>
+      <Footnote>{t('schedule.plan.explanation')}</Footnote>
     </>
   );
 }
@@ -81,7 +80,8 @@ function Suggestion({ status, reason, plan }) {
   return plan ? <PlanDetails plan={plan} /> : <PlanSkeleton />;
 }
 
-export default function SuggestedPlanScreen({ navigation }) {
+export default function SuggestedPlanScreen() {
+  const { goBack } = useScreenExit();
   const { t } = useFormat();
   const resource = useSuggestion();
   const { readOnlyReason, canEditSlots } = useScheduleAccess();
@@ -93,7 +93,7 @@ export default function SuggestedPlanScreen({ navigation }) {
   async function handleAccept() {
     if (await acceptPlan(plan.id)) {
       showToast({ tone: 'success', title: t('schedule.plan.accepted') });
-      navigation.goBack();
+      goBack();
     }
   }
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CacheBanner from '../../components/common/CacheBanner';
-import EmptyState from '../../components/common/EmptyState';
 import SearchField from '../../components/common/SearchField';
 import PullToRefresh from '../../components/layout/PullToRefresh';
 import StackScreen from '../../components/layout/StackScreen';
+import NoMatchingSites from '../../components/sites/NoMatchingSites';
 import SiteRow from '../../components/sites/SiteRow';
 import { CARD_GAP, SCREEN_MARGIN } from '../../config/theme';
 import useSite from '../../hooks/useSite';
@@ -55,16 +55,11 @@ export default function SiteSwitcherScreen({ navigation }) {
         data={matchingSites}
         keyExtractor={site => site.id}
         renderItem={renderSite}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={summaries.refresh} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t('sites.noMatch.title')}
-            message={t('sites.noMatch.message')}
-          />
-        }
+        ListEmptyComponent={NoMatchingSites}
         contentContainerStyle={{
           paddingBottom: insets.bottom + SCREEN_MARGIN,
           paddingHorizontal: SCREEN_MARGIN,

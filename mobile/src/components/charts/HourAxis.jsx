@@ -2,7 +2,7 @@ import { HOUR_MS, toWallClock } from '@komora/domain/time';
 import { useMemo } from 'react';
 import useSite from '../../hooks/useSite';
 import { padTwoDigits } from '../../utils/timeFormat';
-import ChartLabel from '../charts/ChartLabel';
+import ChartLabel from './ChartLabel';
 
 function listTicks({ startMs, endMs }, timezone) {
   const stepHours = endMs - startMs > 12 * HOUR_MS ? 6 : 2;
