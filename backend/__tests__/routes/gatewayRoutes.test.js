@@ -57,12 +57,19 @@ describe('GET /gateway/updates', () => {
     assert.equal((await response).body.config.site.maxPowerKW, 8);
   });
 
-  it('delivers a command while configurations are queued', async t => {
-    t.mock.method(replicaWithoutWait.context, 'queueConfigBuild', () => new Promise(() => {}));
+  it('delivers a command to a gateway whose config waits behind a backlog', async t => {
+    const { queueConfigBuild } = context;
     const home = await createOnlineSite(context);
+    const testEnd = new Promise(resolve => t.after(() => resolve()));
+    runConcurrently(10, () => queueConfigBuild(() => testEnd));
+    const { response } = await openGatewayPoll(backend, home);
+    const backlogCount = queueConfigBuild.pendingCount;
+    await updateSite(context, { siteId: home.site.id, changes: { maxPowerKW: 8 } });
+    await waitUntil(() => queueConfigBuild.pendingCount > backlogCount);
+
     const { id } = await postCommand(home);
 
-    assert.equal((await getUpdates(home, 0)).command.id, id);
+    assert.equal((await response).body.command.id, id);
   });
 
   it('delivers a command that was posted to another replica', async () => {

@@ -37,13 +37,21 @@ async function buildConfig(context, { siteId, version }) {
 
 /**
  * A new outage schedule wakes thousands of gateways at once. Their configurations wait in a queue,
- * so that the pool stays available to other requests; only one with a command skips it.
+ * so that the pool stays available to other requests. Behind a backlog, a poll leaves the queue
+ * with null on `nextEvent`, which may be a command or its timeout.
  */
-function buildConfigUpdate(context, { commandId, signal, ...configKey }) {
-  if (commandId) {
-    return buildConfig(context, configKey);
+function buildQueuedConfig(context, { nextEvent, ...configKey }) {
+  const { queueConfigBuild } = context;
+  if (queueConfigBuild.pendingCount === 0) {
+    return queueConfigBuild(() => buildConfig(context, configKey));
   }
-  return context.queueConfigBuild(() => (signal?.aborted ? null : buildConfig(context, configKey)));
+  let isCancelled = false;
+  const cancellation = nextEvent.then(() => {
+    isCancelled = true;
+    return null;
+  });
+  const config = queueConfigBuild(() => (isCancelled ? null : buildConfig(context, configKey)));
+  return Promise.race([config, cancellation]);
 }
 
 /** Returns the command with its remaining lifetime, or null if it can no longer start. */
@@ -61,14 +69,14 @@ export async function getConfig(context, { gatewayKeyId, siteId }) {
 
 /** Waits until the site has a pending command or a configuration other than `knownVersion`. */
 export async function waitForUpdates(context, { gatewayKeyId, siteId, knownVersion, signal }) {
-  async function findUpdates() {
+  async function findUpdates(nextEvent) {
     const { configVersion: version, pendingCommandId: commandId } = await getGatewayState(context, {
       gatewayKeyId,
     });
+    // A command must not wait in the queue.
+    const loadConfig = commandId ? buildConfig : buildQueuedConfig;
     const config =
-      version === knownVersion
-        ? null
-        : await buildConfigUpdate(context, { siteId, version, commandId, signal });
+      version === knownVersion ? null : await loadConfig(context, { siteId, version, nextEvent });
     const command = commandId && (await findDeliverableCommand(context, { commandId }));
     return command || config ? { command, config } : null;
   }

@@ -1,7 +1,7 @@
 /**
  * Calls `findResult` now and after each publication of `topic` until it returns a non-null value.
  * Resolves to null after `timeoutMs`, when `signal` aborts, and on shutdown. No pooled connection
- * is held while waiting.
+ * is held while waiting. `findResult` receives a promise of the next of these events.
  */
 export async function waitForResult({ notifier }, { topic, timeoutMs, signal, findResult }) {
   let resumeLoop;
@@ -21,7 +21,7 @@ export async function waitForResult({ notifier }, { topic, timeoutMs, signal, fi
       const nextEvent = new Promise(resolve => {
         resumeLoop = resolve;
       });
-      const result = await findResult();
+      const result = await findResult(nextEvent);
       if (result != null) {
         return result;
       }
