@@ -307,6 +307,7 @@ components:
       type: object
       additionalProperties: false
       properties:
+        userId: { type: string, readOnly: true }
         outage: { type: boolean }
         alarms: { type: boolean }
         schedule: { type: boolean }

@@ -33,6 +33,7 @@ describe('invalid input', () => {
     ['a leap second', 'expiresAt', () => postCommand({ expiresAt: '2026-12-31T23:59:60Z' })],
     ['a NUL character in a key', 'alarms.0.params.a\0', () => postAlarmParams({ 'a\0': 1 })],
     ['deep nesting', 'alarms.0.params.a.0.0.0.0.0', () => postAlarmParams({ a: [[[[[1]]]]] })],
+    ['oversized alarm params', 'alarms.0.params', () => postAlarmParams({ a: 'x'.repeat(2048) })],
     ['malformed JSON', 'body', () => request.post('/auth/login').type('json').send('{"login":')],
     ['a missing body', 'login', () => request.post('/auth/login').type('json')],
     ['a number given as text', 'powerKW', () => postCommand({ powerKW: '3' })],
@@ -55,6 +56,12 @@ describe('invalid input', () => {
     const { body } = await postCommand({ durationMin: 300 }).expect(422);
 
     assert.match(body.error.message, /^durationMin violates/);
+  });
+
+  it('says that a misspelled field is unknown', async () => {
+    const { body } = await postCommand({ powerKw: 3 });
+
+    assert.equal(body.error.message, 'powerKw is not a known field');
   });
 
   it('answers 415 for a form body', async () => {

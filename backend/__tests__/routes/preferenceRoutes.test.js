@@ -15,6 +15,12 @@ async function listEnabledToggles(user) {
 }
 
 describe('GET /me/prefs', () => {
+  it("includes the caller's userId", async () => {
+    const user = await createTestUser(context);
+
+    assert.equal((await getBody(user, '/me/prefs')).userId, user.id);
+  });
+
   it('starts an owner with every toggle on', async () => {
     const { owner } = await createTestSite(context);
 
@@ -43,6 +49,14 @@ describe('PATCH /me/prefs', () => {
     await savePrefs(owner, { mutedSiteIds: [site.id] });
 
     const { body } = await savePrefs(owner, { lowSocThreshold: 35 });
+
+    assert.deepEqual(body.mutedSiteIds, [site.id]);
+  });
+
+  it('stores a site id that is repeated in upper case once', async () => {
+    const { site, owner } = await createTestSite(context);
+
+    const { body } = await savePrefs(owner, { mutedSiteIds: [site.id.toUpperCase(), site.id] });
 
     assert.deepEqual(body.mutedSiteIds, [site.id]);
   });

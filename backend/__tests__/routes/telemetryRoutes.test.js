@@ -122,6 +122,7 @@ describe('POST /gateway/telemetry', () => {
     ['voltageV', 6553.5],
     ['socPct', '50'],
     ['mode', 'turbo'],
+    ['gridChangedAt', '0000-01-01T00:00:00+01:00'],
     ['runningAction', { type: 'charge' }],
   ];
   for (const [field, value] of invalidFields) {

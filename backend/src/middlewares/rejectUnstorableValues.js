@@ -12,6 +12,10 @@ function assertStorableFields(container, parentPath = []) {
     if (!isStorableText(key) || (typeof value === 'string' && !isStorableText(value))) {
       throw createValidationError(path.join('.'), 'must not contain NUL or a lone surrogate');
     }
+    // The validator coerces "Infinity" in a query to a number and then skips its range.
+    if (typeof value === 'number' && !Number.isFinite(value)) {
+      throw createValidationError(path.join('.'), 'must be finite');
+    }
     if (path.length > MAX_DEPTH) {
       throw createValidationError(path.join('.'), `must be at most ${MAX_DEPTH} levels deep`);
     }
@@ -22,7 +26,7 @@ function assertStorableFields(container, parentPath = []) {
 }
 
 /**
- * Refuses text and nesting that JSON Schema admits and PostgreSQL does not. An operation with
+ * Refuses values that pass the OpenAPI validator but not PostgreSQL. An operation with
  * `x-sanitized` replaces invalid values by itself.
  */
 export function rejectUnstorableValues(req, _res, next) {

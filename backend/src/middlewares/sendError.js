@@ -7,6 +7,12 @@ const CODE_BY_STATUS = {
   415: 'UNSUPPORTED_MEDIA_TYPE',
 };
 
+// The validator's own messages for these describe the enclosing object, not the field.
+const PROBLEM_BY_VALIDATOR_CODE = {
+  'required.openapi.validation': 'is required',
+  'additionalProperties.openapi.validation': 'is not a known field',
+};
+
 /** Converts a validator path such as `/body/samples/0/ts` to `samples.0.ts`. */
 function toFieldName(path) {
   const [location, ...segments] = path.split('/').filter(Boolean);
@@ -23,8 +29,11 @@ function translateClientError(error) {
     return createValidationError('body', 'must be a valid JSON object');
   }
   if (error.status === 400 && error.errors?.length > 0) {
-    const [{ path, message }] = error.errors;
-    return createValidationError(toFieldName(path), message);
+    const [{ path, message, errorCode }] = error.errors;
+    return createValidationError(
+      toFieldName(path),
+      PROBLEM_BY_VALIDATOR_CODE[errorCode] ?? message,
+    );
   }
   return new RequestError(
     error.status,

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { ALARM_CODES } from '@komora/domain/alarmCodes';
 import { DAY_MS, toIsoString } from '@komora/domain/time';
 import { withTransaction } from '../db/transaction.js';
+import { createValidationError } from '../errors.js';
 import * as alarmRepository from '../repositories/alarmRepository.js';
 import { deletePendingNotificationsBefore } from '../repositories/installationRepository.js';
 import { queueNotifications } from './pushService.js';
 
 const ALARM_RETENTION_MS = 400 * DAY_MS;
 const NOTIFICATION_RETENTION_MS = 7 * DAY_MS;
+// Phones download the params of up to 200 alarms at once.
+const MAX_PARAMS_BYTES = 2048;
 const BACKEND_EPISODE_CODES = ['LOW_SOC', 'SYSTEM_OFFLINE'];
 
 /** Returns whether any of `alarms` was new. */
@@ -60,7 +63,17 @@ async function storeGatewayEpisode(db, { siteId, episode, nowMs }) {
   }
 }
 
+function assertParamsSize({ params }, index) {
+  if (Buffer.byteLength(JSON.stringify(params)) > MAX_PARAMS_BYTES) {
+    throw createValidationError(
+      `alarms.${index}.params`,
+      `must be at most ${MAX_PARAMS_BYTES} bytes`,
+    );
+  }
+}
+
 export function storeGatewayAlarms({ pool, clock }, { siteId, alarms }) {
+  alarms.forEach(assertParamsSize);
   return withTransaction(pool, async db => {
     for (const episode of alarms) {
       await storeGatewayEpisode(db, { siteId, episode, nowMs: clock.now() });

@@ -3,12 +3,16 @@ import * as preferenceRepository from '../repositories/preferenceRepository.js';
 
 export async function getPrefs({ pool }, { userId }) {
   const { overrides, isOperator } = await preferenceRepository.findPreferences(pool, { userId });
-  return resolvePrefs(overrides, { isOperator });
+  return { userId, ...resolvePrefs(overrides, { isOperator }) };
+}
+
+// Site ids are compared as strings, and PostgreSQL prints them in lower case.
+function normalizeSiteIds(siteIds) {
+  return [...new Set(siteIds.map(siteId => siteId.toLowerCase()))];
 }
 
 export async function updatePrefs(context, { userId, changes }) {
-  // Site ids are compared as strings, and PostgreSQL prints them in lower case.
-  const mutedSiteIds = changes.mutedSiteIds?.map(siteId => siteId.toLowerCase());
+  const mutedSiteIds = changes.mutedSiteIds && normalizeSiteIds(changes.mutedSiteIds);
   await preferenceRepository.mergePreferences(context.pool, {
     userId,
     changes: { ...changes, mutedSiteIds },

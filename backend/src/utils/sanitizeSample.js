@@ -18,7 +18,7 @@ const CURRENT_RANGE_A = { min: -3000, max: 3000 };
 const POWER_RANGE_KW = { min: -3000, max: 3000 };
 const POWER_LIMIT_RANGE_KW = { min: 0, max: 3000 };
 const TEMPERATURE_RANGE_C = { min: -60, max: 200 };
-const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+const INSTANT_PATTERN = /^[1-8]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const CODE_PATTERN = /^[A-Z][A-Z0-9_]{0,63}$/;
 
 function readNumber(value, { min, max }) {
