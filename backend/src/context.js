@@ -5,7 +5,9 @@ import { createLogger } from './logger.js';
 import { createMetrics } from './metrics.js';
 import { createSessionAccessLoader } from './repositories/sessionAccessLoader.js';
 
-const CONFIG_BUILD_CONCURRENCY = 3;
+// One outage or schedule change makes thousands of gateways call at once. Each kind of such work
+// gets this many connections, so that the pool stays available to other requests.
+const BURST_CONCURRENCY = 3;
 
 const systemClock = { now: () => Date.now() };
 
@@ -25,7 +27,8 @@ export function createContext({
     notifier,
     metrics: createMetrics(pool),
     sessionAccessLoader: createSessionAccessLoader(pool),
-    queueConfigBuild: pLimit(CONFIG_BUILD_CONCURRENCY),
+    queueConfigBuild: pLimit(BURST_CONCURRENCY),
+    queueAlarmUpload: pLimit(BURST_CONCURRENCY),
   };
 }
 

@@ -2,13 +2,14 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { DAY_MS, MINUTE_MS, toIsoString } from '@komora/domain/time';
 import { withTransaction } from '../../src/db/transaction.js';
-import { pruneAlarms, raiseAlarm } from '../../src/services/alarmService.js';
+import { pruneAlarms, raiseAlarm, storeGatewayAlarms } from '../../src/services/alarmService.js';
 import { createAlarmClient, getCodes } from '../support/alarms.js';
+import { runConcurrently } from '../support/concurrency.js';
 import { startTestBackend } from '../support/testBackend.js';
 
 const backend = await startTestBackend();
 const { context, clock } = backend;
-const { createNotifiedSite, getBody, listAlarms, listNotifications, uploadAlarm } =
+const { buildEpisode, createNotifiedSite, getBody, listAlarms, listNotifications, uploadAlarm } =
   createAlarmClient(backend);
 after(backend.stop);
 
@@ -22,6 +23,16 @@ describe('storeGatewayAlarms', () => {
     await uploadAlarm(gateway, episode);
 
     assert.equal((await listAlarms(owner)).length, 1);
+  });
+
+  it('leaves pool connections free during a burst of uploads', async () => {
+    const { site } = await createNotifiedSite();
+
+    await runConcurrently(30, () =>
+      storeGatewayAlarms(context, { siteId: site.id, alarms: [buildEpisode()] }),
+    );
+
+    assert.ok(context.pool.totalCount < context.config.databasePoolSize);
   });
 
   it('keeps an episode cleared when its start is uploaded again', async () => {

@@ -72,13 +72,15 @@ function assertParamsSize({ params }, index) {
   }
 }
 
-export function storeGatewayAlarms({ pool, clock }, { siteId, alarms }) {
+export function storeGatewayAlarms({ pool, clock, queueAlarmUpload }, { siteId, alarms }) {
   alarms.forEach(assertParamsSize);
-  return withTransaction(pool, async db => {
-    for (const episode of alarms) {
-      await storeGatewayEpisode(db, { siteId, episode, nowMs: clock.now() });
-    }
-  });
+  return queueAlarmUpload(() =>
+    withTransaction(pool, async db => {
+      for (const episode of alarms) {
+        await storeGatewayEpisode(db, { siteId, episode, nowMs: clock.now() });
+      }
+    }),
+  );
 }
 
 export async function pruneAlarms({ pool, clock }) {

@@ -35,11 +35,7 @@ async function buildConfig(context, { siteId, version }) {
   };
 }
 
-/**
- * A new outage schedule wakes thousands of gateways at once. Their configurations wait in a queue,
- * so that the pool stays available to other requests. Behind a backlog, a poll leaves the queue
- * with null on `nextEvent`, which may be a command or its timeout.
- */
+/** Behind a backlog, resolves to null on `nextEvent`, which may be a command or the poll's timeout. */
 function buildQueuedConfig(context, { nextEvent, ...configKey }) {
   const { queueConfigBuild } = context;
   if (queueConfigBuild.pendingCount === 0) {
