@@ -26,6 +26,7 @@ const HERMESC_PATHS = {
 // Valid in form only: these bundles are inspected, never installed.
 const EXAMPLE_SETTINGS = {
   KOMORA_API_URL: 'https://api.example.com',
+  KOMORA_SENTRY_DSN: 'https://key@sentry.example.com/1',
   KOMORA_TLS_PINS: ['primary', 'backup']
     .map(keyName => createHash('sha256').update(keyName).digest('base64'))
     .join(','),
@@ -66,6 +67,13 @@ function assertNoTestLogin(bundle) {
   }
 }
 
+function assertSize(filePath, byteCount) {
+  assert.ok(
+    byteCount < MAX_BUNDLE_BYTES,
+    `${filePath} must be under ${MAX_BUNDLE_BYTES} bytes, received ${byteCount}`,
+  );
+}
+
 /** Builds, inspects and compiles the release bundle. Resolves to a summary. */
 export async function checkBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
@@ -75,16 +83,14 @@ export async function checkBundle(platform) {
   const bundle = await fs.readFile(bundlePath);
   await assertNoDevModule(bundlePath);
   assertNoTestLogin(bundle);
-  assert.ok(
-    bundle.length < MAX_BUNDLE_BYTES,
-    `${bundlePath} must be under ${MAX_BUNDLE_BYTES} bytes, received ${bundle.length}`,
-  );
+  assertSize(bundlePath, bundle.length);
 
   const hermescPath = resolvePackageFile('hermes-compiler', HERMESC_PATHS[process.platform]);
   // -O and -output-source-map are the flags of the Gradle release build.
   const hermescFlags = ['-O', '-output-source-map', '-w', '-emit-binary'];
   await runProgram(hermescPath, [...hermescFlags, '-out', bytecodePath, bundlePath]);
   const { size: bytecodeBytes } = await fs.stat(bytecodePath);
+  assertSize(bytecodePath, bytecodeBytes);
 
   return `${bundle.length} bytes, ${bytecodeBytes} as bytecode; no dev/ module, no test login`;
 }
