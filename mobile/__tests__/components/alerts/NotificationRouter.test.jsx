@@ -1,7 +1,7 @@
 import { createFakeAppState } from '@komora/dev/fakes/createFakeAppState';
 import { createFakeBiometrics } from '@komora/dev/fakes/createFakeBiometrics';
 import { createFakePlatform } from '@komora/dev/fakes/createFakePlatform';
-import { MINUTE_MS } from '@komora/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@komora/domain/time';
 import { act, screen } from '@testing-library/react-native';
 import { createRuntime } from '../../../src/createRuntime';
 import { createPushGateway } from '../../../src/platform/createPushGateway';
@@ -92,6 +92,18 @@ describe('tapping a notification', () => {
 
     expect(selectSite(store.getState()).id).toBe('site-2');
     expect(queryDetail()).toBeOnTheScreen();
+  });
+
+  it('closes a sheet that would cover the detail', async () => {
+    const { tapNotification } = await renderWithPush(buildAlarm());
+    await pressByRole('tab', /Control/);
+    await pressByRole('button', /Charge for/);
+    const confirmButton = screen.getByRole('button', { name: 'Start charging' });
+
+    await tapNotification();
+    await advanceTime(SECOND_MS);
+
+    expect(confirmButton).not.toBeOnTheScreen();
   });
 
   it('ignores data whose alarmId is not a UUID', async () => {

@@ -57,6 +57,15 @@ describe('with the lock enabled', () => {
     expect(screen.queryByText('50%', INCLUDE_HIDDEN)).toBeNull();
   });
 
+  it('hides the content of an open sheet in the background', async () => {
+    await pressByRole('button', 'Settings');
+    await pressByRole('button', /Sign out/);
+
+    await setAppState(platform, 'background');
+
+    expect(screen.getByTestId('sheet-content', INCLUDE_HIDDEN)).toHaveStyle({ opacity: 0 });
+  });
+
   it('removes an open sheet when it locks', async () => {
     await pressByRole('button', 'Settings');
     await pressByRole('button', /Sign out/);
