@@ -4,29 +4,48 @@ import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import useForegroundPolling from '../hooks/useForegroundPolling';
 import useSite from '../hooks/useSite';
+import AccountDeletionScreen from '../screens/Account/AccountDeletionScreen';
+import DevicesScreen from '../screens/Account/DevicesScreen';
+import MembersScreen from '../screens/Account/MembersScreen';
+import PasswordScreen from '../screens/Account/PasswordScreen';
+import AlertDetailScreen from '../screens/Alerts/AlertDetailScreen';
+import MutedSitesScreen from '../screens/Alerts/MutedSitesScreen';
 import CommandHistoryScreen from '../screens/Control/CommandHistoryScreen';
+import HistoryScreen from '../screens/History/HistoryScreen';
+import OutageGroupScreen from '../screens/Outages/OutageGroupScreen';
+import OutageRegionScreen from '../screens/Outages/OutageRegionScreen';
+import PriceZoneScreen from '../screens/Schedule/PriceZoneScreen';
+import SlotDetailScreen from '../screens/Schedule/SlotDetailScreen';
+import SuggestedPlanScreen from '../screens/Schedule/SuggestedPlanScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import NoSitesScreen from '../screens/Sites/NoSitesScreen';
 import SiteSwitcherScreen from '../screens/Sites/SiteSwitcherScreen';
-import accessRoutes from './routes/accessRoutes';
-import alertsRoutes from './routes/alertsRoutes';
-import historyRoutes from './routes/historyRoutes';
-import outagesRoutes from './routes/outagesRoutes';
-import scheduleRoutes from './routes/scheduleRoutes';
+import TemperatureScreen from '../screens/Temperature/TemperatureScreen';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-const ACCOUNT_ROUTES = { Settings: SettingsScreen, ...accessRoutes };
+const ACCOUNT_ROUTES = {
+  Settings: SettingsScreen,
+  AccountDeletion: AccountDeletionScreen,
+  Devices: DevicesScreen,
+  Members: MembersScreen,
+  Password: PasswordScreen,
+};
 const ROUTES_WITHOUT_SITE = { NoSites: NoSitesScreen, ...ACCOUNT_ROUTES };
 const ROUTES_WITH_SITE = {
   Tabs: TabNavigator,
   SiteSwitcher: SiteSwitcherScreen,
   CommandHistory: CommandHistoryScreen,
-  ...historyRoutes,
-  ...alertsRoutes,
-  ...outagesRoutes,
-  ...scheduleRoutes,
+  Temperature: TemperatureScreen,
+  History: HistoryScreen,
+  AlertDetail: AlertDetailScreen,
+  MutedSites: MutedSitesScreen,
+  OutageRegion: OutageRegionScreen,
+  OutageGroup: OutageGroupScreen,
+  PriceZone: PriceZoneScreen,
+  SlotDetail: SlotDetailScreen,
+  SuggestedPlan: SuggestedPlanScreen,
   ...ACCOUNT_ROUTES,
 };
 

@@ -1,4 +1,0 @@
-import AlertDetailScreen from '../../screens/Alerts/AlertDetailScreen';
-import MutedSitesScreen from '../../screens/Alerts/MutedSitesScreen';
-
-export default { AlertDetail: AlertDetailScreen, MutedSites: MutedSitesScreen };
