@@ -272,7 +272,7 @@ components:
       properties:
         slotId: { $ref: './common.yaml#/components/schemas/Uuid' }
         status: { type: string, enum: [running, done, failed, skipped] }
-        energyKWh: { type: [number, 'null'], minimum: 0 }
+        energyKWh: { type: [number, 'null'], minimum: 0, maximum: 100000 }
         reason: { type: [string, 'null'], pattern: '^[A-Z][A-Z0-9_]{0,63}$' }
         ts: { $ref: './common.yaml#/components/schemas/Instant' }
     Suggestion:

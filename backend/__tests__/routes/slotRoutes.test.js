@@ -67,6 +67,12 @@ describe('POST /sites/{siteId}/slots', () => {
     });
   }
 
+  it('names the field that breaks a rule', async () => {
+    const { addSlot } = await createSite();
+    const { body } = await addSlot('02:00', '04:00', { powerKW: 50 });
+    assert.match(body.error.message, /^powerKW /);
+  });
+
   it('refuses a slot outside Arbitrage mode', async () => {
     const { addSlot } = await createSite({ sample: { mode: 'selfConsumption' } });
     assert.equal(describeFailure(await addSlot('02:00', '04:00')), '422 ARBITRAGE_REQUIRED');
@@ -127,6 +133,15 @@ describe('expectedFlows', () => {
   it('are null while socPct is unknown', async () => {
     const { addSlot } = await createSite({ sample: { socPct: null } });
     assert.equal((await addSlot('02:00', '04:00')).body.expectedFlows, null);
+  });
+});
+
+describe('POST /gateway/slot-results', () => {
+  it('refuses an energyKWh that would overflow the saving', async () => {
+    const { addSlot, reportResult } = await createSite();
+    const { body: slot } = await addSlot('02:00', '04:00');
+    const result = { slotId: slot.id, status: 'done', energyKWh: 1e308 };
+    await assert.rejects(async () => reportResult(result), /got 400/);
   });
 });
 

@@ -17,6 +17,13 @@ import * as slotRepository from '../repositories/slotRepository.js';
 import { getSite } from './siteService.js';
 import { loadForecastInputs, refreshExpectedFlows } from './slotForecastService.js';
 
+const FIELD_BY_VIOLATION_CODE = {
+  POWER_RANGE: 'powerKW',
+  DURATION_RANGE: 'end - start',
+  SLOT_IN_PAST: 'start',
+  SLOT_TOO_FAR_AHEAD: 'start',
+};
+
 /** Returns the slots that end today or later. */
 export async function listSlots(context, { siteId }) {
   const { timezone } = await getSite(context, { siteId });
@@ -71,7 +78,8 @@ async function insertUserSlot(db, fields, { site, nowMs }) {
   const userSlot = toUserSlot({ ...fields, siteId: site.id });
   const slots = await slotRepository.listSlots(db, { siteId: site.id, endsAfterMs: nowMs });
   const violation = validateSlot(userSlot, { site, slots, nowMs });
-  assertNoViolation(violation, violation?.code === 'SLOT_OVERLAP' ? 409 : 422);
+  const status = violation?.code === 'SLOT_OVERLAP' ? 409 : 422;
+  assertNoViolation(violation, status, FIELD_BY_VIOLATION_CODE[violation?.code]);
   for (const optimiserSlot of listOverlappingSlots(userSlot, slots, 'optimiser')) {
     await overrideOptimiserSlot(db, { optimiserSlot, userSlot, nowMs });
   }
