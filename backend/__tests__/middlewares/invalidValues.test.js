@@ -43,8 +43,10 @@ function listMutations(value) {
 }
 
 function listMutatedRequests(operation) {
-  return ['exampleBody', 'exampleQuery'].flatMap(part =>
-    listMutations(operation[part]).map(({ path, value }) => ({
+  const { exampleBody, exampleQuery, queryNames } = operation;
+  const fullQuery = Object.fromEntries(queryNames.map(name => [name, exampleQuery[name]]));
+  return Object.entries({ exampleBody, exampleQuery: fullQuery }).flatMap(([part, example]) =>
+    listMutations(example).map(({ path, value }) => ({
       field: path.join('.'),
       request: { ...operation, [part]: value },
     })),

@@ -12,7 +12,12 @@ function describeOperation({ path, method, operation, pathParameters }) {
     method,
     path,
     accessRule: operation['x-access'],
-    exampleQuery: Object.fromEntries(queryParameters.map(({ name, example }) => [name, example])),
+    queryNames: queryParameters.map(({ name }) => name),
+    exampleQuery: Object.fromEntries(
+      queryParameters
+        .filter(({ required }) => required)
+        .map(({ name, example }) => [name, example]),
+    ),
     exampleBody: operation.requestBody?.content['application/json'].example,
   };
 }
