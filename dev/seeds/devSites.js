@@ -1,7 +1,7 @@
 /** The seeded sites: Site fields, role by test login, and the options of the site's simulator. */
 export const DEV_SITES = {
   home: {
-    fields: { name: 'Home', capacityKWh: 10, maxPowerKW: 5 },
+    fields: { name: 'Home', capacityKWh: 10, maxPowerKW: 5, priceZone: 'dayAhead' },
     roles: { owner: 'owner', operator: 'operator', viewer: 'viewer' },
     simulator: { driver: 'deye-three-phase', state: { socPct: 64, loadScale: 1 } },
   },
