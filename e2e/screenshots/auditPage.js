@@ -66,6 +66,21 @@ function findTextViolations(elements) {
   });
 }
 
+function findClippedLabels(labels) {
+  // The bounding box of SVG text includes blank space above and below its digits.
+  const VERTICAL_TOLERANCE = 3;
+  return labels
+    .filter(label => {
+      const box = label.getBoundingClientRect();
+      const frame = label.ownerSVGElement.getBoundingClientRect();
+      return (
+        Math.max(frame.left - box.left, box.right - frame.right) > 1 ||
+        Math.max(frame.top - box.top, box.bottom - frame.bottom) > VERTICAL_TOLERANCE
+      );
+    })
+    .map(label => `chart label "${label.textContent}" is clipped`);
+}
+
 /** Lists the displayed controls that are inaccessible and the texts that do not fit or resolve. */
 export async function auditPage(page) {
   const sheet = page.locator('[aria-modal]');
@@ -73,6 +88,7 @@ export async function auditPage(page) {
   const violations = await Promise.all([
     root.locator(CONTROL_SELECTOR + DISPLAYED_SELECTOR).evaluateAll(findControlViolations),
     root.locator(TEXT_SELECTOR + DISPLAYED_SELECTOR).evaluateAll(findTextViolations),
+    root.locator('svg text:visible').evaluateAll(findClippedLabels),
   ]);
   return violations.flat();
 }

@@ -1,3 +1,4 @@
+import { forecastFutureSlots } from '@komora/backend/src/optimiser/planForecast.js';
 import {
   createPlan,
   describeSuggestion,
@@ -68,6 +69,8 @@ function saveUserSlot(context, site, fields) {
       .map(part => buildSlot({ ...optimiserSlot, ...part })),
   );
   replaceSlots(context, [slot, ...overriddenSlots], [slot, ...remainders]);
+  const forecastSlots = forecastFutureSlots(getPlanInputs(context, site));
+  replaceSlots(context, forecastSlots, forecastSlots);
   return slot;
 }
 

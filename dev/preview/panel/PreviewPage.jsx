@@ -21,8 +21,9 @@ export default function PreviewPage() {
       <aside>
         <section>
           <h2>Test logins</h2>
+          <p>{logins.join(', ')}</p>
           <p>
-            {logins.join(', ')}. Password: <code>{TEST_LOGINS.owner.password}</code>
+            Password: <code>{TEST_LOGINS.owner.password}</code>
           </p>
         </section>
         <NotificationTray getPhone={getPhone} />

@@ -15,10 +15,12 @@ main {
   padding: 16px;
 }
 iframe {
-  border: 0;
-  border-radius: 28px;
+  background: #060c24;
+  border: solid #060c24;
+  border-radius: 36px;
+  border-width: 28px 10px;
   box-shadow: 0 12px 40px #00103d33;
-  height: min(844px, 100vh - 32px);
+  height: min(792px, 100vh - 88px);
   width: 390px;
 }
 aside {
@@ -46,6 +48,9 @@ p {
   margin: 0;
   width: 100%;
 }
+code {
+  user-select: all;
+}
 label {
   align-items: center;
   display: flex;
@@ -64,6 +69,9 @@ select {
   padding: 7px 12px;
   text-align: left;
 }
+select {
+  width: 170px;
+}
 button:active {
   background: #b3c3ff;
 }
@@ -79,6 +87,7 @@ button:active {
     padding: 0;
   }
   iframe {
+    border: 0;
     border-radius: 0;
     height: 100vh;
     width: 100vw;

@@ -40,6 +40,11 @@ function incrementSlider(label, stepCount) {
 }
 
 describe('manual control', () => {
+  it('says why it is disabled while readings are delayed', async () => {
+    await renderControl({ telemetry: { ts: toIsoString(START_TIME_MS - 3 * MINUTE_MS) } });
+    expect(screen.getByText('Control resumes with fresh readings.')).toBeOnTheScreen();
+  });
+
   it('sends nothing before the confirmation', async () => {
     const { listSentCommands } = await renderControl();
     await pressByRole('button', /Charge for 30/);

@@ -24,7 +24,7 @@ describe('Outages tab', () => {
   it.each([
     ['Home · YASNO · updated 13:05', {}],
     ['3 h 30 min without power', {}],
-    ['Planned · in 2 h 40 min', {}],
+    ['In 2 h 40 min', {}],
     ['Schedule not published yet', {}],
     ['No outages planned', { days: buildDays('noOutages'), windows: [] }],
     ['Emergency outages', { days: buildDays('emergency'), windows: [] }],

@@ -100,6 +100,14 @@ describe('Schedule & prices', () => {
     expect(screen.getByText(/The grid was off/)).toBeOnTheScreen();
   });
 
+  it('lists a slot that an outage has suspended as on hold', async () => {
+    await openSchedule({
+      slots: [buildSlot('charge', 12, 14, { status: 'running' })],
+      telemetry: { runningAction: { ...runningAction, suspendedReason: 'GRID_OFFLINE' } },
+    });
+    expect(screen.getByText('On hold')).toBeOnTheScreen();
+  });
+
   it('hides Add slot from a viewer', async () => {
     await openSchedule({ site: { role: 'viewer' } });
     expect(screen.queryByRole('button', { name: 'Add slot' })).toBeNull();

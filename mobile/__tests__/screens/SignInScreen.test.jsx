@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { replyWithError, withholdReply } from '../support/createMockServer';
 import { flushUpdates, pressByRole, renderApp } from '../support/renderApp';
 
@@ -32,6 +33,14 @@ describe('Sign-in', () => {
       password: ' secret ',
       deviceName: 'Test phone',
     });
+  });
+
+  it('announces a field error to screen readers', async () => {
+    await submitCredentials('owner', '');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Enter your password',
+    );
   });
 
   it('asks for a login that is only spaces', async () => {

@@ -23,7 +23,7 @@ export default function AlarmAcknowledgement({ alarm, onAcknowledge }) {
   }
   return (
     <>
-      <ConnectionNotice />
+      <ConnectionNotice tone="primary" icon="lock-outline" />
       <Button
         icon="check"
         label={t('alerts.detail.acknowledge')}

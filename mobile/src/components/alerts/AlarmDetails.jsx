@@ -1,12 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import useAlarmFormat from '../../hooks/useAlarmFormat';
 import { describeAlarm, getAlarmPhase } from '../../utils/alarmText';
 import { capitalizeText, joinParts } from '../../utils/text';
-import Card from '../common/Card';
-import IconTile from '../common/IconTile';
+import DetailCard from '../common/DetailCard';
 import RowGroup from '../common/RowGroup';
 import StatusChip from '../common/StatusChip';
-import Typography from '../common/Typography';
 import ValueRow from '../common/ValueRow';
 import AlarmSteps from './AlarmSteps';
 
@@ -31,18 +28,13 @@ export default function AlarmDetails({ alarm }) {
 
   return (
     <>
-      <Card>
-        <View style={styles.header}>
-          <IconTile icon={icon} tone={tone} />
-          <StatusChip label={status} tone={phase === 'ended' ? 'muted' : tone} />
-        </View>
-        <View style={styles.text}>
-          <Typography role="heading" variant="value">
-            {title}
-          </Typography>
-          <Typography color="muted">{description}</Typography>
-        </View>
-      </Card>
+      <DetailCard
+        icon={icon}
+        tone={tone}
+        chip={<StatusChip label={status} tone={phase === 'ended' ? 'muted' : tone} />}
+        title={title}
+        description={description}
+      />
       {steps.length > 0 && <AlarmSteps steps={steps} />}
       <RowGroup>
         {Object.entries(facts).map(
@@ -55,14 +47,3 @@ export default function AlarmDetails({ alarm }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 8,
-    justifyContent: 'space-between',
-  },
-  text: { gap: 6 },
-});

@@ -56,7 +56,7 @@ export default function CriticalAlarmBanner() {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', paddingVertical: 12 },
+  card: { alignItems: 'center', flexDirection: 'row', paddingRight: 12, paddingVertical: 12 },
   tile: { borderRadius: RADII.tile, padding: 9 },
   text: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import useConnection from '../../hooks/useConnection';
 import Banner from './Banner';
 
 /** Explains the disabled controls while the server cannot be reached. */
-export default function ConnectionNotice({ message }) {
+export default function ConnectionNotice(bannerProps) {
   const { t } = useTranslation();
   const { connectionStatus, isConnected } = useConnection();
   if (isConnected) {
@@ -14,7 +14,7 @@ export default function ConnectionNotice({ message }) {
     <Banner
       {...STATUS_APPEARANCE[connectionStatus]}
       title={t('common.connectToControl')}
-      message={message}
+      {...bannerProps}
     />
   );
 }

@@ -23,7 +23,7 @@ export default function ControlNotice() {
   }
   return (
     <>
-      <TelemetryBanner />
+      <TelemetryBanner note={!readOnlyReason && t('control.awaitingReadings')} />
       {readOnlyReason && <ReadOnlyNotice reason={readOnlyReason} />}
     </>
   );

@@ -6,8 +6,8 @@ import FailureBanner from '../common/FailureBanner';
 
 const STATUSES_WITH_ADVICE = ['unreachable', 'pinMismatch', 'siteOffline'];
 
-/** Explains why the telemetry is not live. */
-export default function TelemetryBanner() {
+/** Explains why the telemetry is not live. `note` is shown for a status that has no advice. */
+export default function TelemetryBanner({ note }) {
   const { t } = useTranslation();
   const { liveStatus, isLive, cachedAt } = useTelemetry([]);
   const refreshSite = useSiteRefresh();
@@ -22,7 +22,9 @@ export default function TelemetryBanner() {
     <CacheBanner
       status={liveStatus}
       cachedAt={cachedAt}
-      message={STATUSES_WITH_ADVICE.includes(liveStatus) && t(`common.statusAdvice.${liveStatus}`)}
+      message={
+        STATUSES_WITH_ADVICE.includes(liveStatus) ? t(`common.statusAdvice.${liveStatus}`) : note
+      }
     />
   );
 }

@@ -16,7 +16,7 @@ function Toast({ message: { message, description, tone } }) {
       onPress={() => hideMessage()}
       style={[
         styles.toast,
-        { boxShadow: `0 6px 20px -8px ${colors.scrim}`, marginTop: insets.top + 8 },
+        { boxShadow: `0 6px 20px ${colors.shadow}`, marginTop: insets.top + 8 },
       ]}
     >
       <Banner

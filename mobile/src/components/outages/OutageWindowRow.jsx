@@ -4,7 +4,6 @@ import useNow from '../../hooks/useNow';
 import useOutageSettings from '../../hooks/useOutageSettings';
 import useSite from '../../hooks/useSite';
 import { COVERAGE_APPEARANCE, WINDOW_ICONS } from '../../utils/outageText';
-import { joinParts } from '../../utils/text';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 import StatusChip from '../common/StatusChip';
@@ -16,13 +15,12 @@ function describeWindow({ t, formatDuration }, window, { nowMs, timezone }) {
       duration: formatDuration(endMs - nowMs),
     });
   }
-  const startsToday = getLocalDate(startMs, timezone) === getLocalDate(nowMs, timezone);
-  return joinParts(
-    t(`outages.window.${window.kind}`),
-    startsToday
-      ? t('outages.window.startsIn', { duration: formatDuration(startMs - nowMs) })
-      : formatDuration(endMs - startMs),
-  );
+  if (window.kind === 'possible') {
+    return t('outages.window.possible');
+  }
+  return getLocalDate(startMs, timezone) === getLocalDate(nowMs, timezone)
+    ? t('outages.window.startsIn', { duration: formatDuration(startMs - nowMs) })
+    : t('outages.window.lasts', { duration: formatDuration(endMs - startMs) });
 }
 
 /** A window of the schedule or, if it has an `id`, one that the owner marked and can remove. */

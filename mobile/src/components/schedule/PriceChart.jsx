@@ -1,5 +1,5 @@
 import { getPriceRange, toUahPerKWh } from '@komora/domain/prices';
-import { getSlotEnergyKWh } from '@komora/domain/saving';
+import { isSlotActive } from '@komora/domain/slots';
 import { getOverlapMs, HOUR_MS, toRange } from '@komora/domain/time';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
@@ -15,13 +15,13 @@ import ChartSpan from './ChartSpan';
 import OutageBands from './OutageBands';
 
 const HEIGHT = 164;
-const PLOT = { left: 22, rightInset: 7, bandTop: 20, top: 42, bottom: 142 };
+const PLOT = { left: 22, rightInset: 7, bandTop: 20, cursorTop: 38, top: 47, bottom: 142 };
 const BAR_GAP = 2;
 // Keeps the axis labels whole numbers on a day of very low prices.
 const MIN_SCALE_UAH_PER_KWH = 4;
 
 function movesEnergy(slot) {
-  return getSlotEnergyKWh(slot) > 0;
+  return slot.action !== 'idle' && (isSlotActive(slot) || slot.energyKWh > 0);
 }
 
 function PriceBar({ price, slots, scaleX, scaleY, isSelected }) {
@@ -71,7 +71,7 @@ function PricePlot({ width, range, prices, slots, cursorMs, selectedStartMs }) {
             <Line
               x1={scaleX(cursorMs)}
               x2={scaleX(cursorMs)}
-              y1={PLOT.bandTop}
+              y1={PLOT.cursorTop}
               y2={PLOT.bottom}
               stroke={colors.text}
               strokeDasharray="3 3"

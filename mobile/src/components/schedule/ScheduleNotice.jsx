@@ -14,7 +14,8 @@ export default function ScheduleNotice() {
     return <ReadOnlyNotice reason={readOnlyReason} />;
   }
   if (!isConnected) {
-    return <ConnectionNotice />;
+    // The banner of the cached data above it already carries the warning.
+    return <ConnectionNotice tone="primary" icon="lock-outline" />;
   }
   return (
     <>

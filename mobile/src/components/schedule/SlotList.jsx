@@ -21,7 +21,7 @@ export default function SlotList({ slots }) {
           {...ACTION_APPEARANCE[slot.action]}
           title={format.formatTimeRange(slot.start, slot.end)}
           subtitle={summarizeSlot(format, slot, site)}
-          trailing={<SlotStatusChip status={slot.status} />}
+          trailing={<SlotStatusChip slot={slot} />}
           onPress={() => navigation.navigate('SlotDetail', { slotId: slot.id })}
         />
       ))}

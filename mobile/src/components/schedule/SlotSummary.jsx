@@ -2,19 +2,16 @@ import { calculateMeanPrice } from '@komora/domain/prices';
 import { calculateSlotSaving, getSlotEnergyKWh } from '@komora/domain/saving';
 import { isSlotActive } from '@komora/domain/slots';
 import { toRange } from '@komora/domain/time';
-import { StyleSheet, View } from 'react-native';
 import { ACTION_APPEARANCE } from '../../config/appearance';
 import useFormat from '../../hooks/useFormat';
 import usePrices from '../../hooks/usePrices';
 import useSite from '../../hooks/useSite';
 import { describePlanReason, describeSlotPower, describeSlotResult } from '../../utils/slotText';
-import { joinParts } from '../../utils/text';
+import { capitalizeText } from '../../utils/text';
 import Banner from '../common/Banner';
-import Card from '../common/Card';
+import DetailCard from '../common/DetailCard';
 import Footnote from '../common/Footnote';
-import IconTile from '../common/IconTile';
 import RowGroup from '../common/RowGroup';
-import Typography from '../common/Typography';
 import ValueRow from '../common/ValueRow';
 import SlotOutageWarning from './SlotOutageWarning';
 import SlotStatusChip, { SLOT_STATUS_APPEARANCE } from './SlotStatusChip';
@@ -29,7 +26,7 @@ function EnergyRows({ slot }) {
     <RowGroup>
       <ValueRow
         label={t(
-          isSlotActive(slot) ? 'schedule.detail.plannedEnergy' : 'schedule.detail.measuredEnergy',
+          isSlotActive(slot) ? 'schedule.detail.expectedEnergy' : 'schedule.detail.measuredEnergy',
         )}
         value={formatEnergy(energyKWh)}
       />
@@ -53,22 +50,16 @@ export default function SlotSummary({ slot }) {
 
   return (
     <>
-      <Card>
-        <View style={styles.heading}>
-          <IconTile {...ACTION_APPEARANCE[slot.action]} />
-          <View accessible style={styles.headingText}>
-            <Typography variant="value">{formatTimeRange(slot.start, slot.end)}</Typography>
-            <Typography variant="caption" color="muted">
-              {joinParts(t(`common.actions.${slot.action}`), formatDay(slot.start))}
-            </Typography>
-          </View>
-          <SlotStatusChip status={slot.status} />
-        </View>
-        {slot.planReason && <Typography>{describePlanReason(format, slot.planReason)}</Typography>}
-      </Card>
+      <DetailCard
+        {...ACTION_APPEARANCE[slot.action]}
+        chip={<SlotStatusChip slot={slot} />}
+        title={`${t(`common.actions.${slot.action}`)} ${formatTimeRange(slot.start, slot.end)}`}
+        description={slot.planReason && describePlanReason(format, slot.planReason)}
+      />
       {result && <Banner {...SLOT_STATUS_APPEARANCE[slot.status]} title={result} />}
       {slot.status === 'planned' && <SlotOutageWarning slot={slot} />}
       <RowGroup>
+        <ValueRow label={t('common.day')} value={capitalizeText(formatDay(slot.start))} />
         {power && <ValueRow label={t('common.power')} value={power} />}
         <ValueRow label={t('common.durationLabel')} value={formatDuration(endMs - startMs)} />
         <ValueRow
@@ -81,8 +72,3 @@ export default function SlotSummary({ slot }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  headingText: { flexGrow: 1 },
-});
