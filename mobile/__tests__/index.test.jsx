@@ -60,7 +60,7 @@ beforeAll(async () => {
   fireEvent.changeText(view.getByLabelText('Пошта або логін'), 'owner');
   fireEvent.changeText(view.getByLabelText('Пароль'), 'password');
   await pressButton('Увійти');
-  await pressButton('Увімкнути біометрію');
+  await pressButton('Увімкнути блокування');
 }, BOOT_TIMEOUT_MS);
 
 describe(`index.js on ${operatingSystem}, after sign-in and enabling the lock`, () => {
