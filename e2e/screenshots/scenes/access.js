@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '@komora/dev/testLogins.js';
 import { enableLock, LOCK_OPTIONS, resumeAfterMinutes } from '../../support/lockSteps.js';
+import { advanceToNextPoll, failRequests, waitForText } from '../sceneSteps.js';
 
 const SIGNED_OUT_OPTIONS = { login: null };
 
@@ -18,16 +19,16 @@ function resumeWithOutcome(outcome) {
 }
 
 export default [
-  { name: 'Sign-in', options: SIGNED_OUT_OPTIONS, arrange: app => app.waitForText('Komora') },
+  { name: 'Sign-in', options: SIGNED_OUT_OPTIONS, arrange: waitForText('access.signIn.submit') },
   { name: 'Sign-in, wrong password', options: SIGNED_OUT_OPTIONS, arrange: submitWrongPassword },
   {
     name: 'Sign-in, rate limited',
     options: SIGNED_OUT_OPTIONS,
-    async arrange(app) {
-      const json = { error: { code: 'RATE_LIMITED', details: { retryAfterSeconds: 840 } } };
-      await app.page.route('**/auth/login', route => route.fulfill({ status: 429, json }));
-      await submitWrongPassword(app);
-    },
+    prepare: failRequests('**/auth/login', {
+      status: 429,
+      json: { error: { code: 'RATE_LIMITED', details: { retryAfterSeconds: 840 } } },
+    }),
+    arrange: submitWrongPassword,
   },
   {
     name: 'Sign-in, above a keyboard',
@@ -51,7 +52,7 @@ export default [
     async arrange(app) {
       await app.waitForText(app.t('common.status.live'));
       await app.callFake('tlsPinning', 'setMismatch', true);
-      await app.advanceClock(10_000);
+      await advanceToNextPoll(app);
     },
   },
   {

@@ -111,6 +111,11 @@ describe('marked windows', () => {
 });
 
 describe('battery and outages', () => {
+  it('warns on the Outages tab that the grid is off outside the schedule', async () => {
+    await openOutages({ telemetry: { gridOnline: false } });
+    expect(screen.getByText('Unscheduled outage')).toBeOnTheScreen();
+  });
+
   it.each([
     [50, 'About 4 h of backup'],
     [80, 'Your battery will last'],

@@ -24,6 +24,9 @@ export const TEXT_VARIANTS = {
   tabLabel: { fontSize: 11, lineHeight: 14, weight: 'medium', maxScale: 1 },
 };
 
+/** The label and the placeholder of an input cannot wrap. */
+export const MAX_INPUT_FONT_SCALE = 1.4;
+
 export const RADII = { hero: 30, sheet: 28, card: 20, button: 16, tile: 12, pill: 999 };
 export const SCREEN_MARGIN = 16;
 export const CARD_GAP = 12;

@@ -1,11 +1,16 @@
 import {
-  findCurrentWindow,
   listRemainingWindows,
   listScheduleDates,
   omitSwitchoverWindows,
 } from '@komora/domain/outageWindows';
 import { getLocalDate } from '@komora/domain/time';
-import { COVERAGE_APPEARANCE, DAY_APPEARANCE, getDayStatus, WINDOW_ICONS } from './outageText';
+import {
+  COVERAGE_APPEARANCE,
+  DAY_APPEARANCE,
+  getDayStatus,
+  isUnscheduledOutage,
+  WINDOW_ICONS,
+} from './outageText';
 
 function describeWindow(format, window, { findCoverage, gridOnline, nowMs, timezone }) {
   const { t, formatDuration, formatTime, formatTimeRange } = format;
@@ -67,7 +72,7 @@ function describeEmptySchedule(format, { outages, nowMs, timezone }) {
 
 /** Returns `{icon, tone, title, detail}`. `gridOnline` is null unless telemetry is live. */
 export function describeNextOutage(format, situation) {
-  const { outages, gridOnline, nowMs } = situation;
+  const { outages, nowMs } = situation;
   if (!outages) {
     return describeState(format, 'day.unknown', DAY_APPEARANCE.unknown);
   }
@@ -81,7 +86,7 @@ export function describeNextOutage(format, situation) {
     return describeState(format, 'day.emergency', DAY_APPEARANCE.emergency);
   }
   const windows = listRemainingWindows(omitSwitchoverWindows(outages.windows), nowMs);
-  if (gridOnline === false && !findCurrentWindow(windows, nowMs)) {
+  if (isUnscheduledOutage(situation)) {
     return describeState(format, 'next.unscheduled', {
       icon: WINDOW_ICONS.planned,
       tone: 'warning',

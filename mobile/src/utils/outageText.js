@@ -1,4 +1,8 @@
-import { isOutageDataStale } from '@komora/domain/outageWindows';
+import {
+  findCurrentWindow,
+  isOutageDataStale,
+  omitSwitchoverWindows,
+} from '@komora/domain/outageWindows';
 
 export const COVERAGE_APPEARANCE = {
   covered: { icon: 'check-circle', tone: 'success' },
@@ -27,6 +31,11 @@ export function getDayStatus({ region, days, fetchedAt }, { date, nowMs }) {
   }
   const status = days.find(day => day.date === date)?.status ?? 'unpublished';
   return status === 'unpublished' && isOutageDataStale(fetchedAt, nowMs) ? 'unknown' : status;
+}
+
+/** Returns whether the grid is off outside every window of the schedule. */
+export function isUnscheduledOutage({ outages, gridOnline, nowMs }) {
+  return gridOnline === false && !findCurrentWindow(omitSwitchoverWindows(outages.windows), nowMs);
 }
 
 /** Returns the `name` and `sourceName` of the API's Region in `language`. */

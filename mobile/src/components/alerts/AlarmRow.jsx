@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, RADII } from '../../config/theme';
 import useAlarmFormat from '../../hooks/useAlarmFormat';
 import useColors from '../../hooks/useColors';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { describeAlarm, getAlarmPhase } from '../../utils/alarmText';
 import { capitalizeText, joinParts } from '../../utils/text';
 import Icon from '../common/Icon';
-import ListRow from '../common/ListRow';
+import ListRow, { SIDE_ACCESSORY_MIN_WIDTH } from '../common/ListRow';
 import SectionHeader from '../common/SectionHeader';
 import Typography from '../common/Typography';
 
@@ -16,6 +17,7 @@ import Typography from '../common/Typography';
 function AlarmRow({ alarm, isFirstOfDay, isLastOfDay, showSiteName }) {
   const colors = useColors();
   const navigation = useNavigation();
+  const isStacked = useIsLargeText(SIDE_ACCESSORY_MIN_WIDTH);
   const format = useAlarmFormat(alarm);
   const { t, formatDay, formatTime } = format;
   const { icon, tone, title, summary } = describeAlarm(alarm, format);
@@ -28,7 +30,7 @@ function AlarmRow({ alarm, isFirstOfDay, isLastOfDay, showSiteName }) {
   const subtitle = showSiteName ? `${alarm.siteName}\n${status}` : status;
 
   const accessory = (
-    <View style={styles.accessory}>
+    <View style={isStacked ? styles.accessoryBelow : styles.accessory}>
       <Typography variant="caption" color="muted" numeric maxFontSizeMultiplier={1.3}>
         {formatTime(alarm.ts)}
       </Typography>
@@ -93,5 +95,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: 12 },
   divider: { height: 1 },
   accessory: { alignItems: 'flex-end', gap: 4 },
+  accessoryBelow: { alignItems: 'center', flexDirection: 'row', gap: 8 },
   dot: { borderRadius: 5, borderWidth: 1.5, height: 10, marginVertical: 4, width: 10 },
 });

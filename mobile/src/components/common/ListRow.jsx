@@ -8,7 +8,7 @@ import { useRowDividerStyle } from './RowGroup';
 import Typography from './Typography';
 
 // On a narrower screen, in units of scaled text, a long word needs the whole width of the row.
-const SIDE_ACCESSORY_MIN_WIDTH = 210;
+export const SIDE_ACCESSORY_MIN_WIDTH = 210;
 
 function Chevron() {
   return (

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { FONT_FAMILIES, RADII } from '../../config/theme';
+import { FONT_FAMILIES, MAX_INPUT_FONT_SCALE, RADII } from '../../config/theme';
 import useColors from '../../hooks/useColors';
 import Icon from './Icon';
 import IconButton from './IconButton';
-
-// The placeholder cannot wrap.
-const MAX_FONT_SCALE = 1.5;
 
 export default function SearchField({ label, value, onChange, ...inputProps }) {
   const { t } = useTranslation();
@@ -20,7 +17,7 @@ export default function SearchField({ label, value, onChange, ...inputProps }) {
         placeholder={label}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         autoCorrect={false}
         enterKeyHint="search"
         value={value}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { RADII } from '../../config/theme';
+import { MAX_INPUT_FONT_SCALE, RADII } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useColors from '../../hooks/useColors';
 import useIsLargeText from '../../hooks/useIsLargeText';
@@ -37,6 +37,7 @@ export default function TextField({ control, name, label, icon, secure = false, 
       <View
         style={[
           styles.frame,
+          !isLargeText && styles.frameWithIcon,
           {
             backgroundColor: colors.card,
             borderColor: errorMessage ? colors.error : validBorderColor,
@@ -53,6 +54,7 @@ export default function TextField({ control, name, label, icon, secure = false, 
           onBlur={handleBlur}
           error={Boolean(errorMessage)}
           secureTextEntry={secure && !isRevealed}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           autoCapitalize="none"
           autoCorrect={false}
           underlineStyle={styles.underline}
@@ -83,9 +85,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     overflow: 'hidden',
-    paddingLeft: 14,
     paddingRight: 4,
   },
+  frameWithIcon: { paddingLeft: 14 },
   input: { flex: 1, minWidth: 0 },
   underline: { display: 'none' },
 });

@@ -1,18 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../../hooks/useIsLargeText';
 import { useRowDividerStyle } from './RowGroup';
 import Typography from './Typography';
 
 /** A label with its value opposite. `badge` is an element shown before the value. */
 export default function ValueRow({ label, value, badge }) {
   const dividerStyle = useRowDividerStyle();
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={[styles.row, dividerStyle]}>
       <Typography color="muted" style={styles.text}>
         {label}
       </Typography>
-      <View style={styles.value}>
+      <View style={[styles.value, isLargeText && styles.valueBelow]}>
         {badge}
-        <Typography weight="semibold" align="right" style={styles.text}>
+        <Typography weight="semibold" align={isLargeText ? 'left' : 'right'} style={styles.text}>
           {value}
         </Typography>
       </View>
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
+  valueBelow: { flexBasis: '100%', justifyContent: 'flex-start' },
   text: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -3,9 +3,9 @@ import Card from './Card';
 import IconLabel from './IconLabel';
 
 /** A half-width card with a caption over its value, for a wrapping row. */
-export default function ValueTile({ icon, label, children, ...cardProps }) {
+export default function ValueTile({ icon, label, style, children, ...cardProps }) {
   return (
-    <Card style={styles.tile} {...cardProps}>
+    <Card style={[styles.tile, style]} {...cardProps}>
       <IconLabel icon={icon} label={label} />
       {children}
     </Card>

@@ -12,7 +12,7 @@ import Typography from '../common/Typography';
 
 const GAP = 8;
 // At the default font scale. The right column holds the longest name, «Власне споживання».
-const MIN_COLUMN_WIDTHS = { left: 136, right: 182 };
+const MIN_COLUMN_WIDTHS = { left: 134, right: 186 };
 
 /** Returns the widths of the two columns, or the full width twice if they do not fit. */
 function getColumnWidths({ width, fontScale }) {

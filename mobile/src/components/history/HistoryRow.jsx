@@ -11,7 +11,8 @@ export default function HistoryRow() {
   const navigation = useNavigation();
   const todayDate = getLocalDate(useNow(), useSite().timezone);
   const today = useDailyEnergy().data?.find(day => day.date === todayDate);
-  const subtitle = today
+  const hasEnergy = today?.chargedKWh > 0 || today?.dischargedKWh > 0;
+  const subtitle = hasEnergy
     ? t('history.todayEnergy', {
         charged: formatNumber(today.chargedKWh, 1),
         discharged: formatNumber(today.dischargedKWh, 1),

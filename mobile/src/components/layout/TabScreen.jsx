@@ -3,6 +3,9 @@ import { CARD_GAP, SCREEN_MARGIN, TAB_BAR_OVERLAP } from '../../config/theme';
 import Typography from '../common/Typography';
 import ScreenFrame from './ScreenFrame';
 
+// The header does not scroll, so it must leave room for the content.
+const SUBTITLE_MAX_FONT_SCALE = 1.4;
+
 /** A tab's screen. `trailing` stands opposite the title; `notice` stays visible while scrolling. */
 export default function TabScreen({ title, subtitle, trailing, notice, ...frameProps }) {
   const header = (
@@ -15,7 +18,12 @@ export default function TabScreen({ title, subtitle, trailing, notice, ...frameP
           {trailing}
         </View>
         {Boolean(subtitle) && (
-          <Typography variant="caption" color="muted" numberOfLines={2}>
+          <Typography
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={SUBTITLE_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Typography>
         )}

@@ -3,19 +3,29 @@ import { useNavigation } from '@react-navigation/native';
 import useFormat from '../../hooks/useFormat';
 import useNow from '../../hooks/useNow';
 import useOutageSettings from '../../hooks/useOutageSettings';
+import useTelemetry from '../../hooks/useTelemetry';
+import { isUnscheduledOutage, WINDOW_ICONS } from '../../utils/outageText';
 import Banner from '../common/Banner';
 
-/** What limits the trust in the schedule below: its age, a renumbering, or the operator's notice. */
+/** Warns of whatever contradicts the schedule below or limits the trust in it. */
 export default function OutageNotices({ outages }) {
   const navigation = useNavigation();
   const { t, formatDateTime } = useFormat();
   const nowMs = useNow();
   const { canEdit } = useOutageSettings();
+  const { telemetry, isLive } = useTelemetry(['gridOnline']);
   const { region, fetchedAt, groupNeedsConfirmation, notice } = outages;
   const messageKey = canEdit ? 'message' : 'viewerMessage';
 
   return (
     <>
+      {isLive && isUnscheduledOutage({ outages, gridOnline: telemetry.gridOnline, nowMs }) && (
+        <Banner
+          icon={WINDOW_ICONS.planned}
+          title={t('outages.next.unscheduled.title')}
+          message={t('outages.next.unscheduled.message')}
+        />
+      )}
       {isOutageDataStale(fetchedAt, nowMs) && (
         <Banner
           icon="history"

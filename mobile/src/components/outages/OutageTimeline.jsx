@@ -1,10 +1,13 @@
+import { listPlannedWindows } from '@komora/domain/outageWindows';
 import { toRange } from '@komora/domain/time';
 import { useId } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import useColors from '../../hooks/useColors';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import { clampValue } from '../../utils/numbers';
+import { WINDOW_ICONS } from '../../utils/outageText';
+import ChartSpan from '../charts/ChartSpan';
 import HourAxis from '../charts/HourAxis';
 
 const TRACK_HEIGHT = 30;
@@ -23,66 +26,81 @@ function buildHatchPath(width) {
   ).join('');
 }
 
-/** The range `day` as a bar: solid for planned windows, hatched for possible ones. `label` describes it. */
-export default function OutageTimeline({ day, windows, nowMs, trackColor, label }) {
+function HatchedWindows({ windows, scaleX, width }) {
   const colors = useColors();
   const clipId = useId().replace(/\W/g, '');
+  return (
+    <G>
+      <Defs>
+        <ClipPath id={clipId}>
+          {windows.map(toRange).map(({ startMs, endMs }) => (
+            <Rect
+              key={startMs}
+              {...TRACK_FRAME}
+              x={scaleX(startMs)}
+              width={scaleX(endMs) - scaleX(startMs)}
+              rx={6}
+            />
+          ))}
+        </ClipPath>
+      </Defs>
+      <Path
+        d={buildHatchPath(width)}
+        clipPath={`url(#${clipId})`}
+        stroke={colors.outline}
+        strokeWidth={2.5}
+      />
+    </G>
+  );
+}
+
+/** The range `day` as a bar: solid for planned windows, hatched for possible ones. */
+export default function OutageTimeline({ day, windows, nowMs, trackColor, label }) {
+  const colors = useColors();
   const [width, handleLayout] = useLayoutWidth();
-  const toX = instantMs =>
+  const scaleX = instantMs =>
     width * clampValue((instantMs - day.startMs) / (day.endMs - day.startMs), 0, 1);
+  const scaleLabelX = instantMs => clampValue(scaleX(instantMs), AXIS.inset, width - AXIS.inset);
+  const possibleWindows = windows.filter(({ kind }) => kind === 'possible');
+  const markerStyle = {
+    backgroundColor: colors.accent,
+    borderColor: colors.card,
+    left: scaleX(nowMs) - MARKER_WIDTH / 2,
+  };
 
-  function renderWindows(kind) {
-    return windows
-      .filter(window => window.kind === kind)
-      .map(toRange)
-      .map(({ startMs, endMs }) => (
-        <Rect
-          key={startMs}
-          {...TRACK_FRAME}
-          x={toX(startMs)}
-          width={toX(endMs) - toX(startMs)}
-          rx={Math.min(7, (toX(endMs) - toX(startMs)) / 3)}
-          fill={colors.chartOutage}
-        />
-      ));
-  }
-
-  const possibleWindows = renderWindows('possible');
   return (
     <View accessible role="img" aria-label={label} onLayout={handleLayout}>
       <Svg width={width} height={HEIGHT + AXIS.height}>
         <Rect {...TRACK_FRAME} width={width} rx={9} fill={colors[trackColor]} />
         {possibleWindows.length > 0 && (
-          <G>
-            <Defs>
-              <ClipPath id={clipId}>{possibleWindows}</ClipPath>
-            </Defs>
-            <Path
-              d={buildHatchPath(width)}
-              clipPath={`url(#${clipId})`}
-              stroke={colors.outline}
-              strokeWidth={2.5}
-            />
-          </G>
+          <HatchedWindows windows={possibleWindows} scaleX={scaleX} width={width} />
         )}
-        {renderWindows('planned')}
-        {nowMs >= day.startMs && (
-          <Rect
-            x={clampValue(toX(nowMs) - MARKER_WIDTH / 2, 0, width - MARKER_WIDTH)}
-            width={MARKER_WIDTH}
-            height={HEIGHT}
-            rx={MARKER_WIDTH / 2}
-            fill={colors.accent}
-            stroke={colors.card}
-            strokeWidth={1.5}
-          />
-        )}
-        <HourAxis
-          range={day}
-          scaleX={instantMs => clampValue(toX(instantMs), AXIS.inset, width - AXIS.inset)}
-          y={AXIS.y}
-        />
+        <HourAxis range={day} scaleX={scaleLabelX} y={AXIS.y} />
       </Svg>
+      {listPlannedWindows(windows).map(window => (
+        <ChartSpan
+          key={window.start}
+          period={window}
+          range={day}
+          scaleX={scaleX}
+          icon={WINDOW_ICONS.planned}
+          iconColor="card"
+          background="chartOutage"
+          style={styles.window}
+        />
+      ))}
+      {nowMs >= day.startMs && <View style={[styles.marker, markerStyle]} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  window: { height: TRACK_HEIGHT, justifyContent: 'center', top: MARKER_OVERHANG },
+  marker: {
+    borderRadius: MARKER_WIDTH / 2,
+    borderWidth: 1,
+    height: HEIGHT,
+    position: 'absolute',
+    width: MARKER_WIDTH,
+  },
+});

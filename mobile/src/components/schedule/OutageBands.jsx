@@ -1,5 +1,5 @@
 import usePlannedOutages from '../../hooks/usePlannedOutages';
-import ChartSpan from './ChartSpan';
+import ChartSpan from '../charts/ChartSpan';
 
 /** Shades the planned outages of `range` from `top` to `bottom`, behind a chart. */
 export default function OutageBands({ range, scaleX, top, bottom }) {

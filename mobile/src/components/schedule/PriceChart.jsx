@@ -8,10 +8,10 @@ import useColors from '../../hooks/useColors';
 import useFormat from '../../hooks/useFormat';
 import useLayoutWidth from '../../hooks/useLayoutWidth';
 import { createLinearScale, listRoundTicks } from '../../utils/chartScale';
+import ChartSpan from '../charts/ChartSpan';
 import HourAxis from '../charts/HourAxis';
 import ScrubArea from '../charts/ScrubArea';
 import ValueAxis from '../charts/ValueAxis';
-import ChartSpan from './ChartSpan';
 import OutageBands from './OutageBands';
 
 const HEIGHT = 164;

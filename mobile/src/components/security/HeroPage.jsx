@@ -20,7 +20,8 @@ export default function HeroPage({
 }) {
   const { colors, dark } = useTheme();
   const warningBackground = dark ? colors.heroPanel : colors.warningContainer;
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
   const iconSize = isCompact ? 44 : 80;
   const outerCircleStyle = { backgroundColor: colors.heroCircle, padding: iconSize / 4 };
   const innerCircleStyle = { backgroundColor: colors.heroCircle, width: iconSize * 1.8 };

@@ -22,6 +22,7 @@ function ActionWindowRow({ action, telemetry, thresholds, isLive }) {
   const label = t(`temperature.protection.${permission}`);
   return (
     <ListRow
+      minTextWidth={80}
       icon={ACTION_APPEARANCE[action].icon}
       title={t(`common.actions.${action}`)}
       subtitle={t('temperature.protection.window', {

@@ -21,8 +21,9 @@ import useSiteRefresh from '../../hooks/useSiteRefresh';
 import useTelemetry from '../../hooks/useTelemetry';
 import { joinParts } from '../../utils/text';
 
-// On a narrower screen only "Online" fits beside the title; a banner names every other status.
-const LONG_STATUS_MIN_WIDTH = 390;
+// The screen widths at which the status chip fits beside the title. Without it, a banner still
+// names every status but the live one.
+const STATUS_CHIP_MIN_WIDTHS = { live: 290, other: 390 };
 
 function describeBattery({ t, formatPercent, formatTimestamp }, { telemetry, isLive }) {
   const soc = formatPercent(telemetry.socPct);
@@ -61,7 +62,7 @@ export default function ControlScreen() {
   const site = useSite();
   const refreshSite = useSiteRefresh();
   const { telemetry, liveStatus, isLive } = useTelemetry();
-  const isNarrow = useIsLargeText(LONG_STATUS_MIN_WIDTH);
+  const hasStatusChip = !useIsLargeText(STATUS_CHIP_MIN_WIDTHS[isLive ? 'live' : 'other']);
   const hasSample = Boolean(telemetry?.ts);
   const isLoading = !hasSample && liveStatus === 'updating';
 
@@ -79,7 +80,7 @@ export default function ControlScreen() {
       title={format.t('common.tabs.control')}
       subtitle={joinParts(site.name, hasSample && describeBattery(format, { telemetry, isLive }))}
       trailing={
-        (isLive || !isNarrow) && (
+        hasStatusChip && (
           <StatusChip
             {...STATUS_APPEARANCE[liveStatus]}
             label={format.t(`common.status.${liveStatus}`)}
