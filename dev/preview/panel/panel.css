@@ -17,7 +17,7 @@ main {
 iframe {
   background: #060c24;
   border: solid #060c24;
-  border-radius: 36px;
+  border-radius: 28px;
   border-width: 28px 10px;
   box-shadow: 0 12px 40px #00103d33;
   height: min(792px, 100vh - 88px);
