@@ -3,6 +3,7 @@ import { createNotifier } from './db/notifier.js';
 import { createPool } from './db/pool.js';
 import { createLogger } from './logger.js';
 import { createMetrics } from './metrics.js';
+import { createGatewayKeyLoader } from './repositories/gatewayKeyLoader.js';
 import { createSessionAccessLoader } from './repositories/sessionAccessLoader.js';
 
 // One outage or schedule change makes thousands of gateways call at once. Each kind of such work
@@ -26,6 +27,7 @@ export function createContext({
     pool,
     notifier,
     metrics: createMetrics(pool),
+    gatewayKeyLoader: createGatewayKeyLoader(pool, clock),
     sessionAccessLoader: createSessionAccessLoader(pool),
     queueConfigBuild: pLimit(BURST_CONCURRENCY),
     queueAlarmUpload: pLimit(BURST_CONCURRENCY),

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { SECOND_MS } from '@komora/domain/time';
 import { createApp } from './app.js';
+import { createHttpServer } from './utils/createHttpServer.js';
 import { prepareDraining } from './utils/drainServer.js';
 
 // Longer than the proxy's idle timeout, so that the proxy never reuses a closing connection.
@@ -11,7 +12,8 @@ const LISTEN_BACKLOG = 4096;
 /** Serves the API on the configured address and returns `{url, stop}`. */
 export async function startApi(context, appOptions) {
   const { config, notifier } = context;
-  const server = createApp(context, appOptions).listen(config.port, config.host, LISTEN_BACKLOG);
+  const server = createHttpServer(createApp(context, appOptions));
+  server.listen(config.port, config.host, LISTEN_BACKLOG);
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   const drainServer = prepareDraining(server);
   await once(server, 'listening');

@@ -9,16 +9,6 @@ export async function insertGatewayKey(db, { siteId, keyHash, nowMs }) {
   return rows[0];
 }
 
-export async function findValidGatewayKey(db, { keyHash, nowMs }) {
-  const { rows } = await db.query({
-    name: 'findValidGatewayKey',
-    text: `SELECT id AS "gatewayKeyId", site_id AS "siteId" FROM gateway_keys
-           WHERE key_hash = $1 AND (expires_at IS NULL OR expires_at > $2)`,
-    values: [keyHash, new Date(nowMs)],
-  });
-  return rows[0] ?? null;
-}
-
 export async function listGatewayKeys(db, { siteId }) {
   const { rows } = await db.query(
     `SELECT ${KEY_COLUMNS} FROM gateway_keys WHERE site_id = $1 ORDER BY created_at`,

@@ -43,11 +43,8 @@ export function revokeGatewayKey({ pool }, { gatewayKeyId }) {
   });
 }
 
-export async function authenticateGateway({ pool, clock }, key) {
-  const gateway = await gatewayKeyRepository.findValidGatewayKey(pool, {
-    keyHash: hashSecret(key),
-    nowMs: clock.now(),
-  });
+export async function authenticateGateway({ gatewayKeyLoader }, key) {
+  const gateway = await gatewayKeyLoader.load(hashSecret(key));
   if (!gateway) {
     throw createUnauthenticatedError();
   }
