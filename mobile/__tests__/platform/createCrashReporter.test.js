@@ -119,7 +119,9 @@ describe.each(['ios', 'android'])('crash reporter on %s', operatingSystem => {
   it('switches off collection in the native SDK, which bypasses beforeSend', () => {
     expect(nativeSentry.initNativeSdk.mock.calls[0][0]).toMatchObject({
       attachScreenshot: false,
+      enableAppHangTracking: false,
       enableAutoSessionTracking: false,
+      enableNativeCrashHandling: false,
       maxBreadcrumbs: 0,
       sendDefaultPii: false,
     });

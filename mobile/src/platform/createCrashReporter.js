@@ -19,10 +19,18 @@ const PRIVACY_OPTIONS = {
   sendDefaultPii: false,
 };
 
+// The native SDK sends these reports itself, so they would bypass `beforeSend`.
+const NATIVE_REPORT_OPTIONS = {
+  enableAppHangTracking: false,
+  enableNativeCrashHandling: false,
+  enableNdk: false,
+  enableWatchdogTerminationTracking: false,
+};
+
 /** Without `sentryDsn` the SDK is never initialised, and it discards whatever is captured. */
 export function createCrashReporter({ sentryDsn }) {
   if (sentryDsn) {
-    Sentry.init({ dsn: sentryDsn, ...PRIVACY_OPTIONS });
+    Sentry.init({ dsn: sentryDsn, ...PRIVACY_OPTIONS, ...NATIVE_REPORT_OPTIONS });
   }
 
   return {
