@@ -26,8 +26,10 @@ describe('listOutageChangeAlarms', () => {
     assert.deepEqual(listCodes(afternoon, buildDay([], 'noOutages')), ['OUTAGE_SCHEDULE_CHANGED']);
   });
 
-  it('does not report a withdrawn schedule as a cancellation', () => {
-    assert.deepEqual(listCodes(afternoon, buildDay([], 'unpublished')), []);
+  it('tells a withdrawn schedule from a cancellation', () => {
+    assert.deepEqual(listCodes(afternoon, buildDay([], 'unpublished')), [
+      'OUTAGE_SCHEDULE_WITHDRAWN',
+    ]);
   });
 
   it('ignores a change to hours that have passed', () => {

@@ -60,6 +60,7 @@ const MESSAGES_BY_SOURCE = {
     GRID_LOST: 'The grid is off',
     GRID_RESTORED: 'The grid is on again',
     OUTAGE_SCHEDULE_CHANGED: 'The outage windows of the group have changed',
+    OUTAGE_SCHEDULE_WITHDRAWN: 'The source no longer publishes the outage windows of the group',
     OUTAGE_EMERGENCY: 'Emergency outages have begun',
     OUTAGE_GROUPS_CHANGED: 'The grid operator has renumbered its groups',
   },
@@ -73,6 +74,7 @@ const EVENT_CODES = [
   'SYSTEM_ONLINE',
   'GRID_RESTORED',
   'OUTAGE_SCHEDULE_CHANGED',
+  'OUTAGE_SCHEDULE_WITHDRAWN',
   'OUTAGE_EMERGENCY',
   'OUTAGE_GROUPS_CHANGED',
 ];

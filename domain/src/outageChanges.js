@@ -13,25 +13,33 @@ function isEmergencyAt(days, instantMs) {
   return days.some(day => day.date === date && day.status === 'emergency');
 }
 
+function buildChangeAlarm({ date, status, windows }, nowMs) {
+  if (status === 'unpublished') {
+    return { code: 'OUTAGE_SCHEDULE_WITHDRAWN', severity: 'info', params: { date } };
+  }
+  const remainingWindows = listRemainingWindows(windows, nowMs).map(({ start, end }) => ({
+    start,
+    end,
+  }));
+  return {
+    code: 'OUTAGE_SCHEDULE_CHANGED',
+    severity: 'info',
+    params: { date, windows: remainingWindows },
+  };
+}
+
 /**
  * Lists the alarms `{code, severity, params}` for one group whose `previousDays`, fetched at
  * `previousFetchMs`, are replaced by `days` (`{date, status, windows}`).
  */
 export function listOutageChangeAlarms(days, { previousDays, previousFetchMs, nowMs }) {
   const alarms = days
-    .filter(day => day.status === 'scheduled' || day.status === 'noOutages')
+    .filter(day => day.status !== 'emergency')
     .filter(day => {
       const previousDay = previousDays.find(({ date }) => date === day.date);
       return describeRemainingWindows(day, nowMs) !== describeRemainingWindows(previousDay, nowMs);
     })
-    .map(({ date, windows }) => ({
-      code: 'OUTAGE_SCHEDULE_CHANGED',
-      severity: 'info',
-      params: {
-        date,
-        windows: listRemainingWindows(windows, nowMs).map(({ start, end }) => ({ start, end })),
-      },
-    }));
+    .map(day => buildChangeAlarm(day, nowMs));
   if (isEmergencyAt(days, nowMs) && !isEmergencyAt(previousDays, previousFetchMs)) {
     alarms.push({ code: 'OUTAGE_EMERGENCY', severity: 'warning', params: {} });
   }

@@ -66,6 +66,7 @@ export const ALARM_GUIDES = {
   GRID_LOST: { icon: 'transmission-tower-off', steps: ['reduceLoad'] },
   GRID_RESTORED: { icon: 'transmission-tower', steps: [] },
   OUTAGE_SCHEDULE_CHANGED: { icon: 'calendar-clock', steps: [] },
+  OUTAGE_SCHEDULE_WITHDRAWN: { icon: 'calendar-question', steps: ['chargeBattery'] },
   OUTAGE_EMERGENCY: { icon: 'transmission-tower-off', steps: ['chargeBattery'] },
   OUTAGE_GROUPS_CHANGED: { icon: 'map-marker-question', steps: ['confirmGroup'] },
 
