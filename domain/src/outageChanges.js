@@ -33,14 +33,18 @@ function buildChangeAlarm({ date, status, windows }, nowMs) {
  * `previousFetchMs`, are replaced by `days` (`{date, status, windows}`).
  */
 export function listOutageChangeAlarms(days, { previousDays, previousFetchMs, nowMs }) {
+  const isEmergency = isEmergencyAt(days, nowMs);
+  // The emergency's own alarm says that the schedule is suspended.
+  const isSuspended = day =>
+    day.status === 'emergency' || (isEmergency && day.status === 'unpublished');
   const alarms = days
-    .filter(day => day.status !== 'emergency')
+    .filter(day => !isSuspended(day))
     .filter(day => {
       const previousDay = previousDays.find(({ date }) => date === day.date);
       return describeRemainingWindows(day, nowMs) !== describeRemainingWindows(previousDay, nowMs);
     })
     .map(day => buildChangeAlarm(day, nowMs));
-  if (isEmergencyAt(days, nowMs) && !isEmergencyAt(previousDays, previousFetchMs)) {
+  if (isEmergency && !isEmergencyAt(previousDays, previousFetchMs)) {
     alarms.push({ code: 'OUTAGE_EMERGENCY', severity: 'warning', params: {} });
   }
   return alarms;
