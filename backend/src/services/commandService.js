@@ -67,8 +67,10 @@ async function findStoredCommand({ pool, clock }, { siteId, command }) {
 }
 
 async function insertValidCommand(context, { siteId, userId, command, expiresAt }) {
-  const site = await getSite(context, { siteId });
-  const telemetry = await getLatestTelemetry(context, { siteId });
+  const [site, telemetry] = await Promise.all([
+    getSite(context, { siteId }),
+    getLatestTelemetry(context, { siteId }),
+  ]);
   const nowMs = context.clock.now();
   const violation = validateCommand(command, { site, telemetry, nowMs });
   assertNoViolation(violation, 422, FIELD_BY_VIOLATION_CODE[violation?.code]);
