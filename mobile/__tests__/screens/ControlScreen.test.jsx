@@ -89,6 +89,16 @@ describe('running action', () => {
     expect(screen.getByText('Charge requested: 3.0 kW')).toBeOnTheScreen();
   });
 
+  it('does not speak of preparing for an outage during one', async () => {
+    const runningAction = {
+      ...MANUAL_CHARGE,
+      origin: 'outagePrecharge',
+      suspendedReason: 'GRID_OFFLINE',
+    };
+    await renderControl({ telemetry: { gridOnline: false, runningAction } });
+    expect(screen.queryByText(/Preparing for an outage/)).toBeNull();
+  });
+
   it('explains a suspension', async () => {
     await renderControl({
       telemetry: { runningAction: { ...MANUAL_CHARGE, suspendedReason: 'GRID_UNSTABLE' } },

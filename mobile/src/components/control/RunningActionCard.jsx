@@ -15,6 +15,7 @@ import ProgressBar from '../common/ProgressBar';
 
 const SUSPENDED_APPEARANCE = { icon: 'pause-circle', tone: 'muted' };
 const POWER_TOLERANCE_KW = 0.2;
+const RESERVE_ORIGINS = ['outagePrecharge', 'outageRecharge', 'backupReserve'];
 
 /** Names the measured direction and power, which can differ from the requested ones. */
 function describeActivity({ t, formatPower }, { powerKW, runningAction }) {
@@ -55,13 +56,18 @@ function describeDeviation(format, { powerKW, runningAction }, site) {
   });
 }
 
+/** Building a reserve says nothing once the outage has begun. */
+function isReserveInUse({ origin, suspendedReason }) {
+  return RESERVE_ORIGINS.includes(origin) && suspendedReason === 'GRID_OFFLINE';
+}
+
 export default function RunningActionCard() {
   const format = useFormat();
   const site = useSite();
   const { telemetry, isLive } = useTelemetry();
   const { canSend, readOnlyReason, sendCommand } = useCommands();
   const { runningAction } = telemetry;
-  if (!runningAction || !isLive) {
+  if (!runningAction || !isLive || isReserveInUse(runningAction)) {
     return null;
   }
 
