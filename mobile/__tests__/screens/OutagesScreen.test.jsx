@@ -1,10 +1,10 @@
-import { toIsoString } from '@komora/domain/time';
+import { SECOND_MS, toIsoString } from '@komora/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSite, SITE_ID } from '../support/builders';
 import { replyWithError } from '../support/createMockServer';
 import { buildDays, buildWindow, ODESA_REGION, toKyivMs } from '../support/outageBuilders';
-import { pressByRole } from '../support/renderApp';
-import { renderWithOutages } from '../support/renderOutages';
+import { advanceTime, pressByRole } from '../support/renderApp';
+import { OUTAGES_ROUTE, renderWithOutages } from '../support/renderOutages';
 
 const SETTINGS_ROUTE = `PATCH /sites/${SITE_ID}/outage-settings`;
 const WINDOWS_PATH = `/sites/${SITE_ID}/outage-windows`;
@@ -21,6 +21,17 @@ function getPrechargeSwitch() {
 }
 
 describe('Outages tab', () => {
+  it('refreshes the schedule each time it opens', async () => {
+    const { server } = await openOutages();
+    await pressByRole('tab', 'Alerts');
+    await advanceTime(10 * SECOND_MS);
+    server.requests.length = 0;
+
+    await pressByRole('tab', 'Outages');
+
+    expect(server.listRequests(OUTAGES_ROUTE)).toHaveLength(1);
+  });
+
   it.each([
     ['Home · YASNO · updated 13:05', {}],
     ['3 h 30 min without power', {}],
