@@ -65,6 +65,10 @@ export default function TemperaturePlot({ history, layout }) {
     y: scaleY(tempC),
     label: formatAxisLevel(format, tempC),
   }));
+  // The 30-day line shows daily means, so an ordinary last reading would float beside it.
+  const markers = listMarkers(measuredPoints, thresholds).filter(
+    ({ status }) => history.range !== '30d' || status !== 'normal',
+  );
 
   return (
     <>
@@ -73,7 +77,7 @@ export default function TemperaturePlot({ history, layout }) {
       ))}
       <ValueAxis ticks={ticks} left={left} right={right} />
       <SeriesPlot history={history} fields={TEMPERATURE_FIELDS} layout={layout} />
-      {listMarkers(measuredPoints, thresholds).map(({ point, tempC, status }, index) => (
+      {markers.map(({ point, tempC, status }, index) => (
         <Circle
           key={index}
           cx={scaleX(point.middleMs)}
