@@ -41,7 +41,11 @@ export default [
     arrange: openTab('alerts'),
   },
   { name: 'Notification settings', options: OPERATOR_OPTIONS, arrange: openNotificationSettings },
-  { name: 'Dashboard with a critical alarm', arrange: raiseCriticalAlarm },
+  {
+    name: 'Dashboard with a critical alarm',
+    prepare: runScenario('overheating'),
+    arrange: raiseCriticalAlarm,
+  },
   {
     name: 'Several sites, permission not asked',
     options: { ...OPERATOR_OPTIONS, phoneSettings: { notificationPermission: 'undetermined' } },

@@ -23,7 +23,7 @@ export function summarizeSlot(format, slot, site) {
   if (slot.status === 'done' && slot.energyKWh > 0) {
     return joinParts(t(`common.actions.${slot.action}`), formatEnergy(slot.energyKWh));
   }
-  const origin = slot.origin === 'user' && t('schedule.yours');
+  const origin = slot.origin === 'user' && t('schedule.custom');
   const lines = [
     joinParts(describeSlotAction(format, slot, site), origin),
     describeSlotResult(format, slot),
